@@ -1,0 +1,53 @@
+import type { DeckId, Difficulty, Question, SectionGroup } from '../domain/content';
+import type { SearchKind } from '../domain/search';
+
+/** The tables of the read-only content file. Names are snake_case in SQLite. */
+export interface ContentTables {
+  section: {
+    id: string;
+    group: SectionGroup;
+    title: string;
+    strategyNote: string;
+    directions: string | null;
+    order: number;
+    questionCount: number;
+  };
+  workedExample: {
+    id: string;
+    sectionId: string;
+    level: Difficulty;
+    problem: string;
+    prompt: string;
+    steps: string;
+  };
+  passage: { id: string; sectionId: string; title: string; body: string };
+  question: QuestionRow;
+  flashcard: { id: string; deck: DeckId; front: string; back: string; example: string };
+  searchEntry: { id: string; kind: SearchKind; searchText: string };
+  contentMetadata: { version: string };
+}
+
+/** Array fields hold JSON. */
+export interface QuestionRow {
+  id: string;
+  position: number;
+  sectionId: string;
+  passageId: string | null;
+  difficulty: Difficulty;
+  skill: string;
+  type: Question['type'];
+  wordCount: number;
+  optionTypes: string;
+  preview: string;
+  stimulus: string;
+  statements: string;
+  stem: string;
+  options: string;
+  blankOptions: string | null;
+  correct: string;
+  explanation: string;
+  /** Option notes, blank notes or links, according to `type`. */
+  notes: string;
+  evidence: string | null;
+  blankIndex: number | null;
+}
