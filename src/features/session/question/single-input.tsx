@@ -1,0 +1,80 @@
+import { getOptionLetter, type SingleQuestion } from '../../../domain/content';
+import { stripMarkup } from '../../../domain/markup';
+import type { SessionItem } from '../../../domain/session';
+import { IconButton } from '../../../ui/button';
+import { getChoiceStyle } from '../../../ui/choice';
+import { Row, Stack } from '../../../ui/layout';
+import { RichText } from '../../../ui/rich-text';
+import { useTheme } from '../../../ui/theme';
+import { SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { LetterMarker } from './letter-marker';
+import { spellOut } from './question-speech';
+
+interface OptionButtonProps {
+  optionIndex: number;
+  text: string;
+  isSelected: boolean;
+  isStruck: boolean;
+  onSelect: (optionIndex: number) => void;
+  onToggleStrike: (optionIndex: number) => void;
+}
+
+function OptionButton(props: OptionButtonProps) {
+  const { optionIndex, text, isSelected, isStruck, onSelect, onToggleStrike } = props;
+  const { colors } = useTheme();
+  const letter = getOptionLetter(optionIndex);
+  const struckStyle = { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted };
+  return (
+    <Row style={[getChoiceStyle(colors, isSelected), isStruck && struckStyle]}>
+      <Touchable
+        role="radio"
+        aria-label={`${letter}. ${stripMarkup(text)}${isStruck ? ', struck out' : ''}`}
+        aria-checked={isSelected}
+        onPress={() => (isStruck ? onToggleStrike : onSelect)(optionIndex)}
+        style={{ flex: 1, minHeight: 52, paddingLeft: 10, paddingVertical: SPACING.md }}
+      >
+        <Row gap="md">
+          <LetterMarker optionIndex={optionIndex} isSelected={isSelected} />
+          <RichText
+            fill
+            variant="readingMedium"
+            text={text}
+            isStruck={isStruck}
+            color={isStruck ? 'textSecondary' : 'textPrimary'}
+          />
+        </Row>
+      </Touchable>
+      <IconButton
+        icon={isStruck ? 'undo-2' : 'strikethrough'}
+        label={`${isStruck ? 'Restore' : 'Strike out'} option ${letter}`}
+        color="textSecondary"
+        size={18}
+        onPress={() => onToggleStrike(optionIndex)}
+      />
+    </Row>
+  );
+}
+
+interface SingleInputProps extends Pick<OptionButtonProps, 'onSelect' | 'onToggleStrike'> {
+  question: SingleQuestion;
+  item: SessionItem;
+}
+
+export function SingleInput({ question, item, onSelect, onToggleStrike }: SingleInputProps) {
+  return (
+    <Stack role="radiogroup" aria-label="Options" gap="sm">
+      {question.options.map((text, optionIndex) => (
+        <OptionButton
+          key={optionIndex}
+          optionIndex={optionIndex}
+          text={spellOut(text)}
+          isSelected={item.draft === optionIndex}
+          isStruck={item.struckOptions.includes(optionIndex)}
+          onSelect={onSelect}
+          onToggleStrike={onToggleStrike}
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Instant } from '../domain/calendar';
+
+export interface Clock {
+  getNow: () => Instant;
+}

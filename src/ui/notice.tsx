@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from './icon';
+import type { IconName } from './icons';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+
+const TONES = {
+  warning: { fill: 'warningContainer', icon: 'warning' },
+  info: { fill: 'selectedContainer', icon: 'selected' },
+} as const;
+
+interface NoticeProps {
+  tone: keyof typeof TONES;
+  icon: IconName;
+  message: string;
+  /** Shown below the message. */
+  action?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Notice({ tone, icon, message, action, trailing }: NoticeProps) {
+  return (
+    <Row gap="md" radius="md" padding="md" background={TONES[tone].fill}>
+      <Icon name={icon} color={TONES[tone].icon} size={20} />
+      <Stack fill align="flex-start">
+        <Text>{message}</Text>
+        {action}
+      </Stack>
+      {trailing}
+    </Row>
+  );
+}
