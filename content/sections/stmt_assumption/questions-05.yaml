@@ -223,11 +223,12 @@
     can now be renewed online. The depot counter will remain open as before.”
   claims:
     - text: >-
-        Some passengers have had to stand in long queues at the depot.
+        The change will let the office manage with fewer counter staff.
       holds: false
       distractorType: unsupported
       rationale: >-
-        The trouble being saved is the journey, which exists even if there is never a queue.
+        The saving aimed at is the passenger’s journey, and the counter may be staffed just as it
+        is now.
     - text: >-
         Most pass holders are likely to stop using the depot counter.
       holds: false
@@ -236,8 +237,8 @@
         The option is worth offering even if only a minority choose it.
   explanation: >-
     The purpose is stated: ==to spare passengers a trip==. That assumes that some of them can use
-    the website and would rather not travel. It does not assume that most will do so, and long
-    queues would be an additional reason for the change which the office does not need.
+    the website and would rather not travel. It does not assume that most will do so, and a saving
+    on staff would be an additional reason for the change which the office does not need.
 
 - id: q_stmt_assumption_0121
   difficulty: hard
@@ -271,12 +272,12 @@
     badminton club reminds a member. “Yours are unpaid, so settle them today if you want a say.”
   claims:
     - text: >-
-        Some members have been kept from voting at earlier annual meetings.
+        The member’s failure to pay is not merely the result of forgetfulness.
       holds: false
       distractorType: not_required
       rationale: >-
-        The reminder would be just as apt if the rule were new or everyone had always paid in
-        time.
+        The dues must be paid whatever the cause of the delay, and a forgetful member needs the
+        reminder most.
     - text: >-
         Members who have not paid are not allowed to attend the meeting.
       holds: false
@@ -285,8 +286,8 @@
         The rule takes away the vote, and unpaid members may still be free to sit in.
   explanation: >-
     The treasurer applies a rule about voting to one member. II ==widens a bar on voting into a
-    bar on attending==, which the reminder does not need. He does take it that the rule will be
-    enforced this time, but that requires no history of members being turned away.
+    bar on attending==, which the reminder does not need. Nor does he offer any explanation of the
+    unpaid dues, so he has no rival explanation, such as forgetfulness, to rule out.
 
 - id: q_stmt_assumption_0123
   difficulty: easy

@@ -199,21 +199,21 @@
     reserved for passengers with bicycles. Others are requested to use the remaining coaches.”
   claims:
     - text: >-
-        Some cyclists have been involved in quarrels with other passengers.
+        Passengers without bicycles are being asked to avoid the first coach.
       holds: false
-      distractorType: unsupported
+      distractorType: restatement
       rationale: >-
-        A coach might be set aside purely for space, with no quarrel ever having occurred.
+        This is the request itself, so it is stated and not assumed.
     - text: >-
-        There will be seats for all other passengers in the remaining coaches.
+        There will be seats for the other passengers in the remaining coaches.
       holds: false
-      distractorType: too_strong
+      distractorType: not_required
       rationale: >-
         The request can be followed even if many people have to stand.
   explanation: >-
     The announcement assumes that passengers can tell which coach is the first and can board the
-    others. ==It promises nobody a seat==, so II goes too far. I invents a history for the rule,
-    and the arrangement would be just as sensible on a line where everyone has always got along.
+    others. ==It promises nobody a seat==, so II is not needed. Claim I is certainly true, but it
+    only repeats what was announced, and an assumption must be something left unsaid.
 
 - id: q_stmt_assumption_0150
   difficulty: medium
@@ -423,27 +423,27 @@
   difficulty: easy
   skill: presupposition
   stimulus: >-
-    “Thank you for ten years of custom,” a tailor writes to his clients. “From June we shall be on
-    the first floor of the same building, with the same staff and the same telephone number.”
+    “From June we shall be on the first floor of the same building,” a tailor writes to his
+    clients. “You will find the same staff there, and a larger fitting room. We look forward to
+    seeing you.”
   claims:
     - text: >-
-        The rent for the first floor may be lower than the present rent.
+        Clients care more about the staff than about where the shop is.
+      holds: false
+      distractorType: not_required
+      rationale: >-
+        The tailor can reassure clients about the staff without ranking that above the location.
+    - text: >-
+        Some clients have been staying away because the fitting room is small.
       holds: false
       distractorType: unsupported
       rationale: >-
-        The move could be for more space or a lapsed lease, and the note gives no reason.
-    - text: >-
-        Clients will not be able to find the shop without ringing first.
-      holds: false
-      distractorType: distortion
-      rationale: >-
-        The number is mentioned to show that nothing else is changing, not because directions will
-        be needed.
+        A larger room is worth mentioning even if the present one has never cost him a client.
   explanation: >-
-    The note assumes that clients may want to come again and should know where to go. It
-    ==announces the move without explaining it==, so no particular motive, such as rent, is
-    implicit. And since it gives the new location itself, it hardly supposes that people will have
-    to ring to find it.
+    The tailor mentions the staff and the fitting room, so he assumes that clients may care about
+    them. ==Mentioning an attraction does not say how much it matters==. Claim I makes the staff
+    outweigh the location, and II makes the small room a cause of lost business. His note needs
+    neither.
 
 - id: q_stmt_assumption_0159
   difficulty: hard

@@ -134,16 +134,16 @@
       rationale: >-
         The concession is useful even if only a few runners cannot come.
     - text: >-
-        Some runners have lost their bibs before the start in earlier years.
+        Runners who send a friend will not be doing so merely out of laziness.
       holds: false
-      distractorType: unsupported
+      distractorType: not_required
       rationale: >-
-        The email arranges collection and has nothing to say about bibs going missing.
+        The bibs reach the runners just the same, even if people stretch the meaning of “cannot
+        come”.
   explanation: >-
     The email allows for the possibility that ==a runner may be unable to come==. It does not
-    suppose that most are in that position, or that distance is the reason. Nor do the
-    arrangements depend on any mishap in earlier years, and they would suit a race being held for
-    the first time.
+    suppose that most are in that position, or that distance is the reason. The organisers ask for
+    no proof of a good excuse, and the arrangement works even if people use it for convenience.
 
 - id: q_stmt_assumption_0177
   difficulty: hard
