@@ -20,7 +20,7 @@ export type Routes = {
   /** Without `deck`, the due cards of every deck. */
   Study: { deck?: DeckId };
   Progress: undefined;
-  TestHistory: undefined;
+  History: undefined;
   Search: undefined;
   Settings: undefined;
 };

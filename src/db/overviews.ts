@@ -15,7 +15,9 @@ import {
   RECENT_DAY_COUNT,
 } from './progress';
 import { countReviewEntries } from './review';
-import { listUnfinishedSessions } from './sessions';
+import { listPastSessions, listUnfinishedSessions } from './sessions';
+
+const TREND_TEST_COUNT = 12;
 
 export async function getStreak(database: Database, today: LocalDate): Promise<number> {
   return getCurrentStreak(await listActiveRuns(database, addDays(today, -1)), today);
@@ -57,6 +59,7 @@ export type ProgressOverview = Awaited<ReturnType<typeof getProgressOverview>>;
 export async function getCoachingOverview(database: Database, today: LocalDate) {
   const answers = await listRecentAnswers(database, today);
   return {
+    recentTests: await listPastSessions(database, { isTestsOnly: true, limit: TREND_TEST_COUNT }),
     distractorStats: rankDistractorTypes(answers),
     meanSeconds: getMeanSeconds(answers),
     groupPaces: SECTION_GROUPS.map((group) => ({

@@ -35,10 +35,16 @@ export function countReviewEntries(database: Database, kind: ReviewListKind) {
     .execute();
 }
 
+interface ReviewRequest {
+  kind: ReviewListKind;
+  sectionId: string | null;
+  limit: number;
+}
+
 /** Lists the first `limit` entries, newest first. */
-export function listReviewEntries(
+function listReviewEntries(
   database: Database,
-  { kind, sectionId, limit }: { kind: ReviewListKind; sectionId: string | null; limit: number },
+  { kind, sectionId, limit }: ReviewRequest,
 ): Promise<ReviewEntry[]> {
   const entries = selectEntries(database, kind)
     .select(['questionId', 'sectionId', 'preview', 'wrongCount'])
@@ -46,6 +52,18 @@ export function listReviewEntries(
     .orderBy('questionId')
     .limit(limit);
   return (sectionId ? entries.where('sectionId', '=', sectionId) : entries).execute();
+}
+
+/** Returns one page of a list with the counts of both. A filter without entries is dropped. */
+export async function getReviewOverview(database: Database, request: ReviewRequest) {
+  const { kind } = request;
+  const counts = {
+    mistakes: await countReviewEntries(database, 'mistakes'),
+    bookmarks: await countReviewEntries(database, 'bookmarks'),
+  };
+  const sectionId = counts[kind].find((count) => count.sectionId === request.sectionId)?.sectionId ?? null;
+  const entries = await listReviewEntries(database, { ...request, sectionId });
+  return { kind, sectionId, counts, entries };
 }
 
 export async function setMistakeResolved(

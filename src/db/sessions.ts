@@ -78,18 +78,19 @@ export function listUnfinishedSessions(database: Database) {
 
 export type UnfinishedSession = Awaited<ReturnType<typeof listUnfinishedSessions>>[number];
 
-/** Lists the submitted Mock Tests and Exams, newest first. */
-export function listPastTests(database: Database) {
+/** Lists the first `limit` finished sessions that have Results, newest first. */
+export function listPastSessions(database: Database, { isTestsOnly, limit }: { isTestsOnly: boolean; limit: number }) {
   return database
     .selectFrom('session')
-    .select(['id', 'mode', 'startedDate', 'score', 'questionCount', 'timeUsedMs'])
+    .select(['id', 'mode', 'sectionId', 'startedDate', 'score', 'questionCount', 'timeUsedMs'])
     .where('status', '=', 'submitted')
-    .where('mode', 'in', TEST_MODES)
+    .where('mode', isTestsOnly ? 'in' : 'not in', isTestsOnly ? TEST_MODES : ONE_QUESTION_MODES)
     .orderBy('startedAt', 'desc')
+    .limit(limit)
     .execute();
 }
 
-export type PastTest = Awaited<ReturnType<typeof listPastTests>>[number];
+export type PastSession = Awaited<ReturnType<typeof listPastSessions>>[number];
 
 /** Returns the highest points of a finished Challenge other than `exceptSessionId`, if any. */
 export async function getBestChallengePoints(database: Database, exceptSessionId: string) {

@@ -11,6 +11,10 @@ export function getOpenSlot(hour: number): DailySlot {
   return hour >= EVENING_START_HOUR ? 'pm' : 'am';
 }
 
+export function listOpenSlots(hour: number): DailySlot[] {
+  return getOpenSlot(hour) === 'pm' ? ['am', 'pm'] : ['am'];
+}
+
 /** Picks by a hash of `date` and `slot`: an unseen question if there is one, never a passage. */
 export function selectDailyQuestion(
   candidates: Candidate[],

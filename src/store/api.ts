@@ -8,9 +8,9 @@ import type { Database } from '../db/database';
 import { listScheduledCards } from '../db/flashcards';
 import { getCoachingOverview, getHomeOverview, getProgressOverview, getStreak } from '../db/overviews';
 import { listDifficultyProgress, listSectionProgress } from '../db/progress';
-import { countReviewEntries, listReviewEntries } from '../db/review';
+import { getReviewOverview } from '../db/review';
 import { searchContent } from '../db/search';
-import { getBestChallengePoints, listPastTests } from '../db/sessions';
+import { getBestChallengePoints, listPastSessions } from '../db/sessions';
 import type { LocalDate } from '../domain/calendar';
 import type { DailySlot } from '../domain/daily';
 import type { Dependencies } from './dependencies';
@@ -19,7 +19,7 @@ import { writesSettled } from './toast-slice';
 export const USER_DATA_TAG = 'UserData';
 
 /** Defines an endpoint over a `db/` function. It reads after the queued writes have run. */
-function defineQuery<Result, Argument = void>(
+function defineQuery<Result, Argument>(
   read: (database: Database, argument: Argument) => Promise<Result>,
 ) {
   return {
@@ -35,6 +35,10 @@ function defineQuery<Result, Argument = void>(
   };
 }
 
+function definePlainQuery<Result>(read: (database: Database) => Promise<Result>) {
+  return defineQuery<Result, void>(read);
+}
+
 export const api = createApi({
   baseQuery: fakeBaseQuery<string>(),
   tagTypes: [USER_DATA_TAG],
@@ -45,14 +49,13 @@ export const api = createApi({
     getStreak: build.query(defineQuery(getStreak)),
     getSectionGuide: build.query({ ...defineQuery(getSectionGuide), providesTags: [] }),
     getBestChallengePoints: build.query(defineQuery(getBestChallengePoints)),
-    listSectionProgress: build.query(defineQuery(listSectionProgress)),
+    listSectionProgress: build.query(definePlainQuery(listSectionProgress)),
     listDifficultyProgress: build.query(defineQuery(listDifficultyProgress)),
-    listPastTests: build.query(defineQuery(listPastTests)),
-    listEarnedBadges: build.query(defineQuery(listEarnedBadges)),
-    listScheduledCards: build.query(defineQuery(listScheduledCards)),
-    listReviewEntries: build.query(defineQuery(listReviewEntries)),
-    countReviewEntries: build.query(defineQuery(countReviewEntries)),
-    countStoredProgress: build.query(defineQuery(countStoredProgress)),
+    listPastSessions: build.query(defineQuery(listPastSessions)),
+    listEarnedBadges: build.query(definePlainQuery(listEarnedBadges)),
+    listScheduledCards: build.query(definePlainQuery(listScheduledCards)),
+    getReviewOverview: build.query(defineQuery(getReviewOverview)),
+    countStoredProgress: build.query(definePlainQuery(countStoredProgress)),
     searchContent: build.query(defineQuery(searchContent)),
     listDailyCards: build.query({
       providesTags: [USER_DATA_TAG],
@@ -76,7 +79,6 @@ export function invalidateUserData() {
 }
 
 export const {
-  useCountReviewEntriesQuery,
   useCountStoredProgressQuery,
   useGetBestChallengePointsQuery,
   useGetCoachingOverviewQuery,
@@ -87,8 +89,8 @@ export const {
   useListDailyCardsQuery,
   useListDifficultyProgressQuery,
   useListEarnedBadgesQuery,
-  useListPastTestsQuery,
-  useListReviewEntriesQuery,
+  useListPastSessionsQuery,
+  useGetReviewOverviewQuery,
   useListScheduledCardsQuery,
   useListSectionProgressQuery,
   useSearchContentQuery,

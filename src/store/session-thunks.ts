@@ -2,7 +2,7 @@ import { getSessionContent } from '../db/content';
 import { planSession, type SessionRequest } from '../db/plan-session';
 import { saveSession } from '../db/save-session';
 import { findSession } from '../db/sessions';
-import { getDailySessionId, type DailySlot } from '../domain/daily';
+import { getDailySessionId, listOpenSlots, type DailySlot } from '../domain/daily';
 import { createSession, hasTestExpired, type SessionPlan } from '../domain/session';
 import { applySessionEvent, type SessionEvent } from '../domain/session-events';
 import { api } from './api';
@@ -77,11 +77,15 @@ export function startSession(request: SessionRequest): AppThunk<Promise<string |
   };
 }
 
-/** Returns the session of today's question for `slot`, which is read-only once it is answered. */
-export function openDailySession(slot: DailySlot): AppThunk<Promise<string | null>> {
+/**
+ * Returns the session of today's question for `requestedSlot`, or of the morning one if that slot
+ * is not open yet. The session is read-only once it is answered.
+ */
+export function openDailySession(requestedSlot: DailySlot): AppThunk<Promise<string | null>> {
   return async (dispatch, _, { services }) => {
-    const { date } = services.clock.getNow();
-    const slots: DailySlot[] = slot === 'pm' ? ['am', 'pm'] : ['am'];
+    const { date, hour } = services.clock.getNow();
+    const slots = listOpenSlots(hour);
+    const slot = slots.includes(requestedSlot) ? requestedSlot : 'am';
     const cards = await dispatch(
       api.endpoints.listDailyCards.initiate({ date, slots }, { subscribe: false }),
     ).unwrap();

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { buildContentDatabase } from '../build-database';
 import { loadBank } from '../load-bank';
-import { runCommand } from './run-command';
+import { runCommand } from '../../run-command';
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../../../assets');
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { drawFileSchema, drawKeys } from '../draw-keys';
 import { getSectionDefinition } from '../section-definitions';
-import { runCommand } from './run-command';
+import { runCommand } from '../../run-command';
 
 runCommand(([sectionId, filePath]) => {
   if (!sectionId || !filePath) throw new Error('usage: content:draw <sectionId> <rivals.yaml>');

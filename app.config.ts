@@ -1,0 +1,56 @@
+import type { ExpoConfig } from 'expo/config';
+
+import packageManifest from './package.json';
+
+const APPLICATION_ID = 'app.verbalreasoning.practice';
+const BRAND_COLOR = '#14213D';
+
+/** Permissions that the template or a library declares and this app does not use. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+// A debug build loads its JavaScript over the network, so it alone keeps INTERNET.
+const isDebugBuild = process.env.APP_VARIANT === 'debug';
+
+const config: ExpoConfig = {
+  name: 'Verbal Reasoning',
+  slug: 'verbal-reasoning-practice',
+  version: packageManifest.version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-monochrome.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...(isDebugBuild ? [] : ['android.permission.INTERNET'])],
+  },
+  plugins: [
+    ['expo-notifications', { icon: './assets/icons/notification.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#FAF8F3',
+        dark: { backgroundColor: '#0D1424' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,41 @@
+import { useSessionLauncher } from '../../common/use-session-launcher';
+import type { PastSession } from '../../db/sessions';
+import { getPercentage } from '../../domain/accuracy';
+import { isTimedMode, MODE_TITLES } from '../../domain/session-modes';
+import { useAppSelector } from '../../store/hooks';
+import { resumeSession } from '../../store/session-thunks';
+import { Artwork, Tile } from '../../ui/artwork';
+import { formatDate, formatDuration } from '../../ui/format';
+import { GROUP_STYLES } from '../../ui/group-styles';
+import { Icon } from '../../ui/icon';
+import { Divider, Row, Stack } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+
+export function PastSessionRow({ session }: { session: PastSession }) {
+  const { openSession } = useSessionLauncher();
+  const { id, mode, sectionId, startedDate, score, questionCount, timeUsedMs } = session;
+  const section = useAppSelector(({ sections }) => sections.find((candidate) => candidate.id === sectionId));
+  const title = [MODE_TITLES[mode], section?.title].filter(Boolean).join(' · ');
+  const detail = `${formatDate(startedDate)} · ${formatDuration(timeUsedMs)}`;
+  const percentage = `${getPercentage(score, questionCount)}%`;
+  return (
+    <Touchable aria-label={`${title}, ${score} of ${questionCount}, ${percentage}, ${detail}`} onPress={() => openSession(resumeSession(id), 'Results')}>
+      <Divider />
+      <Row gap="md" paddingVertical="md">
+        {isTimedMode(mode) ? <Artwork name={`mode-${mode}`} width={36} /> : <Tile name={section ? GROUP_STYLES[section.group].artwork : 'group-mosaic'} size={36} />}
+        <Stack fill>
+          <Text variant="labelLarge">{title}</Text>
+          <Caption>{detail}</Caption>
+        </Stack>
+        <Stack align="flex-end">
+          <Text variant="button">{percentage}</Text>
+          <Text variant="chartLabel" color="textSecondary">
+            {score}/{questionCount}
+          </Text>
+        </Stack>
+        <Icon name="chevron-right" color="textSecondary" size={20} />
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/tokens';
+
+/** Returns the width inside `Content`. The chart library needs its width as a number. */
+export function useContentWidth(): number {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACING.xl;
+}
