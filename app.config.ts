@@ -37,7 +37,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-monochrome.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [...UNUSED_PERMISSIONS, ...(isDebugBuild ? [] : ['android.permission.INTERNET'])],
+    blockedPermissions: [
+      ...UNUSED_PERMISSIONS,
+      ...(isDebugBuild ? [] : ['android.permission.INTERNET']),
+    ],
   },
   plugins: [
     ['expo-notifications', { icon: './assets/icons/notification.png', color: BRAND_COLOR }],

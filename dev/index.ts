@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { Dimensions, Platform } from 'react-native';
 
+import { browserBackupFiles } from './browser-backup-files';
+import { createFakes } from './fakes/create-fakes';
+import { previewDatabaseFiles, previewFaults } from './preview-database-files';
 import { App, type AppProps } from '../src/app/app';
 import { createRandom } from '../src/domain/random';
 import { captureView } from '../src/native/capture-view';
@@ -10,12 +13,15 @@ import { deviceDatabaseFiles } from '../src/native/database-files';
 import { createDevice } from '../src/native/device';
 import { createDeviceSpeaker } from '../src/native/device-speaker';
 import { systemClock } from '../src/native/system-clock';
-import { browserBackupFiles } from './browser-backup-files';
-import { createFakes } from './fakes/create-fakes';
-import { previewDatabaseFiles, previewFaults } from './preview-database-files';
 
 const fakes = createFakes();
-const commonServices = { ...fakes, captureView, clock: systemClock, createId: randomUUID, random: Math.random };
+const commonServices = {
+  ...fakes,
+  captureView,
+  clock: systemClock,
+  createId: randomUUID,
+  random: Math.random,
+};
 
 /** The preview takes `?fontScale=2` and `?seed=text`, and exposes its fakes as `window.preview`. */
 function createPreviewProps(): AppProps {
@@ -24,7 +30,11 @@ function createPreviewProps(): AppProps {
   Object.assign(Dimensions.get('window'), { fontScale: Number(parameters.get('fontScale') ?? 1) });
   Object.assign(window, { preview: { ...fakes, faults: previewFaults } });
   return {
-    services: { ...commonServices, backupFiles: browserBackupFiles, random: seed ? createRandom(seed) : Math.random },
+    services: {
+      ...commonServices,
+      backupFiles: browserBackupFiles,
+      random: seed ? createRandom(seed) : Math.random,
+    },
     databaseFiles: previewDatabaseFiles,
   };
 }

@@ -17,7 +17,13 @@ function Stepper({ unit, value, valueCount, onChange }: StepperProps) {
   return (
     <Stack align="center">
       <IconButton icon="chevron-up" label={`One ${unit} later`} onPress={() => step(1)} />
-      <Stack align="center" background="surfaceMuted" radius="md" padding="md" style={{ minWidth: 96 }}>
+      <Stack
+        align="center"
+        background="surfaceMuted"
+        radius="md"
+        padding="md"
+        style={{ minWidth: 96 }}
+      >
         <Text variant="displayMedium">{String(value).padStart(2, '0')}</Text>
       </Stack>
       <IconButton icon="chevron-down" label={`One ${unit} earlier`} onPress={() => step(-1)} />
@@ -29,9 +35,19 @@ export function FakeTimePicker({ initialTime, onConfirm, renderSheet }: TimePick
   const [time, setTime] = useState(initialTime);
   return renderSheet(
     <Row gap="sm">
-      <Stepper unit="hour" value={time.hour} valueCount={24} onChange={(hour) => setTime({ ...time, hour })} />
+      <Stepper
+        unit="hour"
+        value={time.hour}
+        valueCount={24}
+        onChange={(hour) => setTime({ ...time, hour })}
+      />
       <Text variant="displayMedium">:</Text>
-      <Stepper unit="minute" value={time.minute} valueCount={60} onChange={(minute) => setTime({ ...time, minute })} />
+      <Stepper
+        unit="minute"
+        value={time.minute}
+        valueCount={60}
+        onChange={(minute) => setTime({ ...time, minute })}
+      />
     </Row>,
     () => onConfirm(time),
   );

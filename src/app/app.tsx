@@ -4,14 +4,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { ServicesContext } from '../common/services-context';
-import type { DatabaseFiles } from '../db/open-database';
-import type { Services } from '../services/services';
-import { FONT_ASSETS } from '../ui/font-assets';
 import { ErrorBoundary } from './error-boundary';
 import { FailureScreen } from './failure-screen';
 import { RunningApp } from './running-app';
 import { useStartup } from './use-startup';
+import { ServicesContext } from '../common/services-context';
+import type { DatabaseFiles } from '../db/open-database';
+import type { Services } from '../services/services';
+import { FONT_ASSETS } from '../ui/font-assets';
 
 export interface AppProps {
   services: Services;
@@ -29,7 +29,13 @@ function AppContent(props: AppProps) {
 
   if (!isReady) return null;
   if ('failure' in startup) {
-    return <FailureScreen failure={startup.failure} onRetry={restart} onContinue={continueWithRecoveryFile} />;
+    return (
+      <FailureScreen
+        failure={startup.failure}
+        onRetry={restart}
+        onContinue={continueWithRecoveryFile}
+      />
+    );
   }
   return (
     <ErrorBoundary fallback={<FailureScreen failure="crash" onRetry={restart} />}>

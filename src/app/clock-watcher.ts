@@ -15,13 +15,18 @@ export function ClockWatcher() {
   const isForeground = useAppSelector(({ device }) => device.isForeground);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) => dispatch(setForeground(status === 'active')));
+    const subscription = AppState.addEventListener('change', (status) =>
+      dispatch(setForeground(status === 'active')),
+    );
     return () => subscription.remove();
   }, [dispatch]);
 
   useEffect(() => {
     if (!isForeground) return;
-    const interval = setInterval(() => dispatch(checkClock()), hasRunningCountdown ? COUNTDOWN_INTERVAL_MS : IDLE_INTERVAL_MS);
+    const interval = setInterval(
+      () => dispatch(checkClock()),
+      hasRunningCountdown ? COUNTDOWN_INTERVAL_MS : IDLE_INTERVAL_MS,
+    );
     return () => clearInterval(interval);
   }, [dispatch, hasRunningCountdown, isForeground]);
 

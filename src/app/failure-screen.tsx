@@ -12,12 +12,14 @@ import { ThemeProvider } from '../ui/theme';
 const FAILURES = {
   newer: {
     title: 'Your progress needs a newer app',
-    message: 'It was saved by a later version. Update the app to open it, or carry on with separate progress until then. The saved file stays untouched.',
+    message:
+      'It was saved by a later version. Update the app to open it, or carry on with separate progress until then. The saved file stays untouched.',
     offersRecovery: true,
   },
   unreadable: {
     title: 'Your progress can’t be opened',
-    message: 'The saved file could not be read, and it stays untouched. Try again, or carry on with separate progress. You can then restore a backup from Settings.',
+    message:
+      'The saved file could not be read, and it stays untouched. Try again, or carry on with separate progress. You can then restore a backup from Settings.',
     offersRecovery: true,
   },
   content: {
@@ -51,7 +53,9 @@ export function FailureScreen({ failure, onRetry, onContinue }: FailureScreenPro
         </ScrollView>
         <Footer>
           <Button label={failure === 'crash' ? 'Restart' : 'Try again'} onPress={onRetry} />
-          {offersRecovery && onContinue && <Button variant="secondary" label="Carry on separately" onPress={onContinue} />}
+          {offersRecovery && onContinue && (
+            <Button variant="secondary" label="Carry on separately" onPress={onContinue} />
+          )}
         </Footer>
       </Stack>
     </ThemeProvider>

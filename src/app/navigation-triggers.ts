@@ -11,7 +11,9 @@ import { showError } from '../store/toast-slice';
 export function NavigationTriggers({ navigation }: { navigation: NavigationContainerRef<Routes> }) {
   const dispatch = useAppDispatch();
   const { reminders } = useServices();
-  const expiredTestId = useAppSelector(({ toast: { toast } }) => (toast?.kind === 'test_expired' ? toast.sessionId : null));
+  const expiredTestId = useAppSelector(({ toast: { toast } }) =>
+    toast?.kind === 'test_expired' ? toast.sessionId : null,
+  );
 
   // On any screen other than Home, the learner keeps their position and gets the toast.
   useEffect(() => {
@@ -28,7 +30,9 @@ export function NavigationTriggers({ navigation }: { navigation: NavigationConta
       if (sessionId && !isOpen) navigation.dispatch(StackActions.push('Player', { sessionId }));
     };
     return reminders.subscribeToTaps((slot) => {
-      dispatch(openDailySession(slot)).then(openPlayer, () => dispatch(showError('Couldn’t open today’s question.')));
+      dispatch(openDailySession(slot)).then(openPlayer, () =>
+        dispatch(showError('Couldn’t open today’s question.')),
+      );
     });
   }, [dispatch, navigation, reminders]);
 

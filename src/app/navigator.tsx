@@ -1,8 +1,13 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { NavigationTriggers } from './navigation-triggers';
 import type { Routes } from '../common/routes';
 import { useServices } from '../common/services-context';
 import { DecksScreen } from '../features/flashcards/decks-screen';
@@ -25,7 +30,6 @@ import { SettingsScreen } from '../features/settings/settings-screen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { stopSpeech } from '../store/speech-thunks';
 import { useTheme } from '../ui/theme';
-import { NavigationTriggers } from './navigation-triggers';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -39,16 +43,25 @@ export function Navigator() {
   const isOnboarded = useAppSelector(({ settings }) => settings.onboarded);
   const themeSetting = useAppSelector(({ settings }) => settings.theme);
 
-  useEffect(() => device.setSystemTheme(themeSetting, colors.background), [device, themeSetting, colors]);
+  useEffect(
+    () => device.setSystemTheme(themeSetting, colors.background),
+    [device, themeSetting, colors],
+  );
 
   return (
     <NavigationContainer
       ref={navigation}
-      theme={{ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colors.background } }}
+      theme={{
+        ...DefaultTheme,
+        dark: scheme === 'dark',
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
       onReady={() => setIsReady(true)}
       onStateChange={() => dispatch(stopSpeech())}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: isReduced ? 'fade' : 'default' }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isReduced ? 'fade' : 'default' }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Home" component={HomeScreen} />

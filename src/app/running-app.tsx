@@ -1,7 +1,7 @@
-import { useAppSelector } from '../store/hooks';
-import { ThemeProvider } from '../ui/theme';
 import { ClockWatcher } from './clock-watcher';
 import { Navigator } from './navigator';
+import { useAppSelector } from '../store/hooks';
+import { ThemeProvider } from '../ui/theme';
 
 export function RunningApp() {
   return (

@@ -1,5 +1,11 @@
 import type { Database } from '../db/database';
-import { MAIN_FILE_NAME, openDatabase, RECOVERY_FILE_NAME, type DatabaseFiles, type OpenFailure } from '../db/open-database';
+import {
+  MAIN_FILE_NAME,
+  openDatabase,
+  RECOVERY_FILE_NAME,
+  type DatabaseFiles,
+  type OpenFailure,
+} from '../db/open-database';
 import type { Services } from '../services/services';
 import { initialiseStore } from '../store/lifecycle-thunks';
 import { createStore, type AppStore } from '../store/store';
@@ -29,7 +35,11 @@ async function createStartedApp(database: Database, services: Services): Promise
   }
 }
 
-export async function startWithFile(files: DatabaseFiles, services: Services, fileName: string): Promise<Startup> {
+export async function startWithFile(
+  files: DatabaseFiles,
+  services: Services,
+  fileName: string,
+): Promise<Startup> {
   const result = await openDatabase(files, fileName);
   return 'failure' in result ? result : createStartedApp(result.database, services);
 }

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { RECOVERY_FILE_NAME } from '../db/open-database';
 import type { AppProps } from './app';
 import { startApp, startWithFile, type Startup } from './start-app';
+import { RECOVERY_FILE_NAME } from '../db/open-database';
 
 /** Starts the app, and starts it again on request. `startup` is null while it is starting. */
 export function useStartup({ services, databaseFiles }: AppProps) {
@@ -12,11 +12,15 @@ export function useStartup({ services, databaseFiles }: AppProps) {
 
   useEffect(() => {
     const starting = previousShutdown.current.then(() =>
-      request.usesRecoveryFile ? startWithFile(databaseFiles, services, RECOVERY_FILE_NAME) : startApp(databaseFiles, services),
+      request.usesRecoveryFile
+        ? startWithFile(databaseFiles, services, RECOVERY_FILE_NAME)
+        : startApp(databaseFiles, services),
     );
     void starting.then(setStartup);
     return () => {
-      previousShutdown.current = starting.then((started) => ('stop' in started ? started.stop() : undefined));
+      previousShutdown.current = starting.then((started) =>
+        'stop' in started ? started.stop() : undefined,
+      );
     };
   }, [databaseFiles, services, request]);
 

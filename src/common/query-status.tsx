@@ -35,7 +35,10 @@ export function QueryStatus({ queries }: { queries: QueryState[] }) {
         message="Your progress is safe. Try again, and restart the app if it keeps happening."
       />
       <Content paddingVertical="lg">
-        <Button label="Try again" onPress={() => failedQueries.forEach(({ refetch }) => refetch())} />
+        <Button
+          label="Try again"
+          onPress={() => failedQueries.forEach(({ refetch }) => refetch())}
+        />
       </Content>
     </>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useServices } from './services-context';
 import { EVENING_START_HOUR } from '../domain/daily';
 import { createClockTime, parseClockTime } from '../domain/settings';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -11,7 +12,6 @@ import { Divider, Stack } from '../ui/layout';
 import { ListRow } from '../ui/list-row';
 import { Heading } from '../ui/text';
 import { useTheme } from '../ui/theme';
-import { useServices } from './services-context';
 
 type TimeSetting = 'amTime' | 'pmTime';
 
@@ -51,7 +51,10 @@ export function ReminderTimes() {
             closePicker();
           }}
           renderSheet={(control, onSave) => (
-            <BottomSheet onClose={closePicker} actions={<Button label="Save time" onPress={onSave} />}>
+            <BottomSheet
+              onClose={closePicker}
+              actions={<Button label="Save time" onPress={onSave} />}
+            >
               <Heading>{editedSetting === 'amTime' ? 'Morning' : 'Evening'} reminder</Heading>
               <Stack align="center">{control}</Stack>
             </BottomSheet>

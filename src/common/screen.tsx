@@ -4,13 +4,13 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppNavigation } from './routes';
+import { ToastHost } from './toast-host';
 import type { ColorToken } from '../ui/colors';
 import { Divider, Stack } from '../ui/layout';
 import { useTheme } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import { TopBar, type TopBarProps } from '../ui/top-bar';
-import { useAppNavigation } from './routes';
-import { ToastHost } from './toast-host';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -41,7 +41,11 @@ export function Screen(props: ScreenProps) {
   const bottomInset = footer ? 0 : insets.bottom;
 
   return (
-    <Stack fill background="background" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+    <Stack
+      fill
+      background="background"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       <Stack background={top?.background} style={{ paddingTop: insets.top }}>
         {header}
         {!top && <Divider color={isScrolled && header ? 'border' : 'transparent'} />}

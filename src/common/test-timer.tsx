@@ -25,7 +25,12 @@ export function TestTimer({ sessionId }: { sessionId: string }) {
       gap="sm"
       radius="full"
       background={isLow ? 'warningContainer' : 'surfaceMuted'}
-      style={{ minHeight: 36, minWidth: 92, paddingHorizontal: SPACING.md, alignSelf: 'flex-start' }}
+      style={{
+        minHeight: 36,
+        minWidth: 92,
+        paddingHorizontal: SPACING.md,
+        alignSelf: 'flex-start',
+      }}
     >
       <Icon name={isLow ? 'alarm-clock' : 'timer'} color={color} size={18} />
       <Text variant="button" color={color}>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useAppNavigation } from './routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { resolveMistake, setBookmark } from '../store/study-thunks';
 import { toastDismissed, type Toast } from '../store/toast-slice';
@@ -12,11 +13,14 @@ import type { IconName } from '../ui/icons';
 import { Content, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/tokens';
-import { useAppNavigation } from './routes';
 
 const INFO_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 6000;
-const MESSAGE_ICONS = { info: 'circle-check', error: 'circle-alert', no_voice: 'volume-x' } as const;
+const MESSAGE_ICONS = {
+  info: 'circle-check',
+  error: 'circle-alert',
+  no_voice: 'volume-x',
+} as const;
 
 interface ToastContent {
   icon: IconName;
@@ -28,7 +32,12 @@ function ToastBar({ icon, message, action }: ToastContent) {
   useAnnouncement(message);
   return (
     <Appear motion="toast">
-      <Row gap="md" background="surfaceEmphasis" radius="md" style={{ minHeight: 56, paddingHorizontal: SPACING.lg }}>
+      <Row
+        gap="md"
+        background="surfaceEmphasis"
+        radius="md"
+        style={{ minHeight: 56, paddingHorizontal: SPACING.lg }}
+      >
         <Icon name={icon} color="accent" />
         <Row fill paddingVertical="sm">
           <Text role="alert" color="onEmphasis">
@@ -64,13 +73,17 @@ function TimedToast({ toast }: { toast: Toast }) {
         return {
           icon: 'trash-2',
           message: 'Removed from Bookmarks',
-          action: createAction('Undo', () => dispatch(setBookmark(toast.questionId, toast.createdAt))),
+          action: createAction('Undo', () =>
+            dispatch(setBookmark(toast.questionId, toast.createdAt)),
+          ),
         };
       case 'test_expired':
         return {
           icon: 'alarm-clock',
           message: 'Time ran out, so your test was submitted.',
-          action: createAction('View', () => navigation.push('Results', { sessionId: toast.sessionId })),
+          action: createAction('View', () =>
+            navigation.push('Results', { sessionId: toast.sessionId }),
+          ),
         };
       default:
         return { icon: MESSAGE_ICONS[toast.kind], message: toast.message };
@@ -92,7 +105,11 @@ export function ToastHost({ bottomInset }: { bottomInset: number }) {
   const { toast, hasUnsavedWrites } = useAppSelector((state) => state.toast);
   if (!toast && !hasUnsavedWrites) return null;
   return (
-    <Content gap="sm" padding="sm" style={{ paddingHorizontal: SPACING.md, marginBottom: bottomInset }}>
+    <Content
+      gap="sm"
+      padding="sm"
+      style={{ paddingHorizontal: SPACING.md, marginBottom: bottomInset }}
+    >
       {toast && <TimedToast toast={toast} />}
       {hasUnsavedWrites && (
         <ToastBar

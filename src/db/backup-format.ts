@@ -9,8 +9,6 @@ import { SESSION_MODES } from '../domain/session-modes';
 
 export const BACKUP_FORMAT = 'verbal-reasoning-practice-backup';
 export const BACKUP_VERSION = 1;
-export const BACKUP_SIZE_LIMIT_MB = 64;
-export const BACKUP_SIZE_LIMIT_BYTES = BACKUP_SIZE_LIMIT_MB * 1024 * 1024;
 
 const id = z.string().min(1);
 const count = z.int().nonnegative();

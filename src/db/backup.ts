@@ -1,5 +1,3 @@
-import type { LocalDate } from '../domain/calendar';
-import { sumBy } from '../domain/collections';
 import {
   BACKUP_FORMAT,
   BACKUP_TABLE_NAMES,
@@ -10,6 +8,8 @@ import {
 import type { Database } from './database';
 import { getAnswerTotals } from './progress';
 import { removeRetiredQuestions } from './sessions';
+import type { LocalDate } from '../domain/calendar';
+import { sumBy } from '../domain/collections';
 
 const SUMMARY_TABLE_NAMES = ['dayStat', 'activeRun', 'questionProgress'] as const;
 const INSERT_BATCH_SIZE = 500;

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
+import type { Database } from './database';
+import { getAnswerTotals, listActiveRuns } from './progress';
 import { BADGE_IDS, BADGE_RULES, type BadgeId, type BadgeMetric } from '../domain/badges';
 import type { LocalDate } from '../domain/calendar';
 import { ONE_QUESTION_MODES } from '../domain/session-modes';
 import { getBestStreak } from '../domain/streak';
-import type { Database } from './database';
-import { getAnswerTotals, listActiveRuns } from './progress';
 
 const METRIC_QUERIES: Record<BadgeMetric, (database: Database) => Promise<number>> = {
   bestStreak: async (database) => getBestStreak(await listActiveRuns(database)),
@@ -25,7 +25,11 @@ const METRIC_QUERIES: Record<BadgeMetric, (database: Database) => Promise<number
       select 1 from question join question_progress on question_id = question.id
       where section_id = section.id
     )`;
-    const rows = await database.selectFrom('section').select('id').where(attemptedQuestions).execute();
+    const rows = await database
+      .selectFrom('section')
+      .select('id')
+      .where(attemptedQuestions)
+      .execute();
     return rows.length;
   },
   bestMockPercentage: async (database) => {

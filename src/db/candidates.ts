@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
+import type { Database } from './database';
 import type { DistractorType } from '../domain/content';
 import type { AnswerTimes, Candidate } from '../domain/selection';
-import type { Database } from './database';
 
 // These queries return thousands of records, so SQLite packs them into one JSON value: a single
 // parse is several times faster than passing each row through the driver.

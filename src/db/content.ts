@@ -1,6 +1,6 @@
-import { DIFFICULTIES, type Passage, type Question, type WorkedExample } from '../domain/content';
 import type { Database } from './database';
 import { decodeQuestion } from './question-rows';
+import { DIFFICULTIES, type Passage, type Question, type WorkedExample } from '../domain/content';
 
 export async function listQuestions(database: Database, ids: string[]): Promise<Question[]> {
   const rows = await database.selectFrom('question').selectAll().where('id', 'in', ids).execute();
@@ -55,6 +55,8 @@ export async function getSectionGuide(database: Database, sectionId: string) {
     .execute();
   const workedExamples = rows
     .map((row): WorkedExample => ({ ...row, steps: JSON.parse(row.steps) }))
-    .sort((first, second) => DIFFICULTIES.indexOf(first.level) - DIFFICULTIES.indexOf(second.level));
+    .sort(
+      (first, second) => DIFFICULTIES.indexOf(first.level) - DIFFICULTIES.indexOf(second.level),
+    );
   return { strategyNote, workedExamples };
 }

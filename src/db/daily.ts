@@ -1,9 +1,9 @@
-import type { LocalDate } from '../domain/calendar';
-import { getDailySessionId, selectDailyQuestion, type DailySlot } from '../domain/daily';
 import { getAnswerTimes, listCandidates } from './candidates';
 import type { Database } from './database';
 import { listWithheldIds } from './open-questions';
 import { omitCandidates } from './plan-session';
+import type { LocalDate } from '../domain/calendar';
+import { getDailySessionId, selectDailyQuestion, type DailySlot } from '../domain/daily';
 
 export interface DailyPick {
   date: LocalDate;

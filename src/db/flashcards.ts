@@ -1,6 +1,6 @@
+import type { Database } from './database';
 import type { LocalDate } from '../domain/calendar';
 import type { CardProgress, ScheduledCard } from '../domain/flashcards';
-import type { Database } from './database';
 
 export async function listScheduledCards(database: Database): Promise<ScheduledCard[]> {
   const rows = await database

@@ -80,7 +80,9 @@ export async function migrateDatabase(database: Database, migrations = MIGRATION
   const { rows } = await sql<{ userVersion: number }>`pragma user_version`.execute(database);
   const version = rows[0]?.userVersion ?? 0;
   if (version > migrations.length) {
-    throw new NewerDatabaseError(`user_version is ${version}; expected at most ${migrations.length}`);
+    throw new NewerDatabaseError(
+      `user_version is ${version}; expected at most ${migrations.length}`,
+    );
   }
   for (const [stepIndex, statements] of migrations.entries()) {
     if (stepIndex < version) continue;

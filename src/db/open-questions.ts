@@ -1,6 +1,6 @@
+import type { Database } from './database';
 import type { LocalDate } from '../domain/calendar';
 import { TEST_MODES } from '../domain/session-modes';
-import type { Database } from './database';
 
 function selectOpenQuestionIds(database: Database) {
   return database

@@ -1,8 +1,3 @@
-import { addDays, listDatesUpTo, type LocalDate } from '../domain/calendar';
-import { getMeanSeconds, rankDistractorTypes } from '../domain/coaching';
-import { sumBy } from '../domain/collections';
-import { SECTION_GROUPS } from '../domain/content';
-import { getBestStreak, getCurrentStreak } from '../domain/streak';
 import { listEarnedBadges, listLockedBadges } from './badges';
 import type { Database } from './database';
 import { countDueCards } from './flashcards';
@@ -16,6 +11,11 @@ import {
 } from './progress';
 import { countReviewEntries } from './review';
 import { listPastSessions, listUnfinishedSessions } from './sessions';
+import { addDays, listDatesUpTo, type LocalDate } from '../domain/calendar';
+import { getMeanSeconds, rankDistractorTypes } from '../domain/coaching';
+import { sumBy } from '../domain/collections';
+import { SECTION_GROUPS } from '../domain/content';
+import { getBestStreak, getCurrentStreak } from '../domain/streak';
 
 const TREND_TEST_COUNT = 12;
 

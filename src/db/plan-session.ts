@@ -1,3 +1,12 @@
+import {
+  getAnswerTimes,
+  getMistakeTimes,
+  listCandidates,
+  listIdsWithDistractorType,
+} from './candidates';
+import type { Database } from './database';
+import { listReachableIds, listWithheldIds } from './open-questions';
+import { listRecentAnswers, listSectionProgress } from './progress';
 import type { Instant } from '../domain/calendar';
 import type { Difficulty, DistractorType } from '../domain/content';
 import { DISTRACTOR_LABELS } from '../domain/distractor-labels';
@@ -18,15 +27,6 @@ import {
 } from '../domain/session-modes';
 import { selectSmartPractice } from '../domain/smart-selection';
 import { selectTestQuestions } from '../domain/test-selection';
-import {
-  getAnswerTimes,
-  getMistakeTimes,
-  listCandidates,
-  listIdsWithDistractorType,
-} from './candidates';
-import type { Database } from './database';
-import { listReachableIds, listWithheldIds } from './open-questions';
-import { listRecentAnswers, listSectionProgress } from './progress';
 
 export type SessionRequest =
   | { kind: 'practice'; sectionId: string; difficulty: Difficulty }

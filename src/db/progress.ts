@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
+import type { Database } from './database';
 import type { SectionProgress } from '../domain/accuracy';
 import { addDays, type LocalDate } from '../domain/calendar';
 import type { RecentAnswer } from '../domain/coaching';
 import type { ActiveRun } from '../domain/streak';
-import type { Database } from './database';
 
 export const RECENT_DAY_COUNT = 30;
 const RECENT_ANSWER_LIMIT = 500;
@@ -42,7 +42,11 @@ export function listDifficultyProgress(database: Database, sectionId: string) {
 }
 
 export function listActiveRuns(database: Database, lastDateFrom = ''): Promise<ActiveRun[]> {
-  return database.selectFrom('activeRun').selectAll().where('lastDate', '>=', lastDateFrom).execute();
+  return database
+    .selectFrom('activeRun')
+    .selectAll()
+    .where('lastDate', '>=', lastDateFrom)
+    .execute();
 }
 
 export function listDayStats(database: Database, firstDate: LocalDate, lastDate: LocalDate) {

@@ -1,8 +1,8 @@
+import type { QuestionRow } from './content-tables';
 import { getOptionTypes } from '../domain/coaching';
 import type { Question } from '../domain/content';
 import { countWords } from '../domain/markup';
 import { getQuestionPreview, getQuestionText } from '../domain/question-text';
-import type { QuestionRow } from './content-tables';
 
 function getNotes(question: Question): unknown {
   if (question.type === 'order') return question.links;

@@ -22,7 +22,9 @@ function selectEntries(database: Database, kind: ReviewListKind) {
       : sql`(select question_id, null as wrong_count, created_at as added_at from bookmark)`;
   return database
     .selectFrom(
-      entries.$castTo<{ questionId: string; wrongCount: number | null; addedAt: number }>().as('entry'),
+      entries
+        .$castTo<{ questionId: string; wrongCount: number | null; addedAt: number }>()
+        .as('entry'),
     )
     .innerJoin('question', 'question.id', 'entry.questionId')
     .where('entry.questionId', 'not in', selectWithheldIds(database));
@@ -61,7 +63,8 @@ export async function getReviewOverview(database: Database, request: ReviewReque
     mistakes: await countReviewEntries(database, 'mistakes'),
     bookmarks: await countReviewEntries(database, 'bookmarks'),
   };
-  const sectionId = counts[kind].find((count) => count.sectionId === request.sectionId)?.sectionId ?? null;
+  const sectionId =
+    counts[kind].find((count) => count.sectionId === request.sectionId)?.sectionId ?? null;
   const entries = await listReviewEntries(database, { ...request, sectionId });
   return { kind, sectionId, counts, entries };
 }

@@ -1,3 +1,6 @@
+import { unlockBadges } from './badges';
+import type { Database } from './database';
+import { toBit } from './user-tables';
 import type { LocalDate } from '../domain/calendar';
 import {
   countAnswered,
@@ -8,9 +11,6 @@ import {
   type Session,
   type SessionItem,
 } from '../domain/session';
-import { unlockBadges } from './badges';
-import type { Database } from './database';
-import { toBit } from './user-tables';
 
 type GradedItem = SessionItem & { attempt: Attempt };
 
@@ -34,7 +34,17 @@ async function saveHeader(database: Database, session: Session): Promise<void> {
   };
   await database
     .insertInto('session')
-    .values({ id, mode, sectionId, difficulty, dailySlot, reason, startedAt, startedDate, ...state })
+    .values({
+      id,
+      mode,
+      sectionId,
+      difficulty,
+      dailySlot,
+      reason,
+      startedAt,
+      startedDate,
+      ...state,
+    })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(state))
     .execute();
 }

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
-import { getQuestionText } from '../domain/question-text';
-import { createSnippet, type SearchKind, type Snippet } from '../domain/search';
 import { indexById, listPassages, listQuestions } from './content';
 import type { Database } from './database';
 import { selectWithheldIds } from './open-questions';
+import { getQuestionText } from '../domain/question-text';
+import { createSnippet, type SearchKind, type Snippet } from '../domain/search';
 
 export interface SearchRequest {
   /** Normalised by `parseQuery`. */

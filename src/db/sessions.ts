@@ -1,6 +1,6 @@
+import type { Database } from './database';
 import type { Session, SessionItem } from '../domain/session';
 import { isTestMode, ONE_QUESTION_MODES, TEST_MODES } from '../domain/session-modes';
-import type { Database } from './database';
 
 async function listItems(database: Database, sessionId: string): Promise<SessionItem[]> {
   const rows = await database
@@ -19,7 +19,8 @@ async function listItems(database: Database, sessionId: string): Promise<Session
     return {
       questionId,
       draft: JSON.parse(draft ?? 'null'),
-      draftedAt: draftedAt !== null && draftedDate ? { epochMs: draftedAt, date: draftedDate } : null,
+      draftedAt:
+        draftedAt !== null && draftedDate ? { epochMs: draftedAt, date: draftedDate } : null,
       struckOptions: JSON.parse(row.struckOptions),
       isMarked: row.isMarked === 1,
       timeMs: row.timeMs,
@@ -43,7 +44,11 @@ function clampIndex(storedIndex: number, items: SessionItem[], isTest: boolean):
 }
 
 export async function findSession(database: Database, id: string): Promise<Session | undefined> {
-  const row = await database.selectFrom('session').selectAll().where('id', '=', id).executeTakeFirst();
+  const row = await database
+    .selectFrom('session')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!row) return undefined;
   const { mode, sectionId, difficulty, dailySlot, reason, status, remainingMs, checkedAt } = row;
   const items = await listItems(database, id);
@@ -79,7 +84,10 @@ export function listUnfinishedSessions(database: Database) {
 export type UnfinishedSession = Awaited<ReturnType<typeof listUnfinishedSessions>>[number];
 
 /** Lists the first `limit` finished sessions that have Results, newest first. */
-export function listPastSessions(database: Database, { isTestsOnly, limit }: { isTestsOnly: boolean; limit: number }) {
+export function listPastSessions(
+  database: Database,
+  { isTestsOnly, limit }: { isTestsOnly: boolean; limit: number },
+) {
   return database
     .selectFrom('session')
     .select(['id', 'mode', 'sectionId', 'startedDate', 'score', 'questionCount', 'timeUsedMs'])
@@ -106,7 +114,10 @@ export async function getBestChallengePoints(database: Database, exceptSessionId
 
 /** Removes retired questions from unfinished sessions, and abandons a session that has none left. */
 export async function removeRetiredQuestions(database: Database): Promise<void> {
-  const unfinishedIds = database.selectFrom('session').select('id').where('status', '=', 'in_progress');
+  const unfinishedIds = database
+    .selectFrom('session')
+    .select('id')
+    .where('status', '=', 'in_progress');
   await database
     .deleteFrom('sessionQuestion')
     .where('sessionId', 'in', unfinishedIds)

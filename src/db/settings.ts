@@ -1,5 +1,5 @@
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import type { Database } from './database';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 
 export async function getSettings(database: Database): Promise<Settings> {
   const rows = await database.selectFrom('setting').selectAll().execute();
@@ -8,6 +8,9 @@ export async function getSettings(database: Database): Promise<Settings> {
 }
 
 export async function saveSettings(database: Database, changes: Partial<Settings>): Promise<void> {
-  const rows = Object.entries(changes).map(([key, value]) => ({ key, value: JSON.stringify(value) }));
+  const rows = Object.entries(changes).map(([key, value]) => ({
+    key,
+    value: JSON.stringify(value),
+  }));
   await database.replaceInto('setting').values(rows).execute();
 }

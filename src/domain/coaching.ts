@@ -49,7 +49,9 @@ export function rankDistractorTypes(answers: RecentAnswer[]): DistractorStat[] {
       offeredCount: group.length,
       chosenCount: group.filter(({ isChosen }) => isChosen).length,
     }))
-    .filter((stat) => stat.offeredCount >= MIN_OFFERED_COUNT && stat.chosenCount >= MIN_CHOSEN_COUNT)
+    .filter(
+      (stat) => stat.offeredCount >= MIN_OFFERED_COUNT && stat.chosenCount >= MIN_CHOSEN_COUNT,
+    )
     .sort((first, second) => getRate(second) - getRate(first));
 }
 

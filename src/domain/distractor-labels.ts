@@ -36,7 +36,8 @@ export const DISTRACTOR_LABELS: Record<DistractorType, { title: string; advice: 
   },
   reversed_logic: {
     title: 'Back to front',
-    advice: 'Draw an arrow for ==what leads to what==, and see that the option keeps its direction.',
+    advice:
+      'Draw an arrow for ==what leads to what==, and see that the option keeps its direction.',
   },
   restatement: {
     title: 'Repeats the text',

@@ -95,7 +95,9 @@ export function createSession(id: string, plan: SessionPlan, now: Instant): Sess
 }
 
 /** A Challenge's countdown stands still between an answer and the next round. */
-export function isCountdownRunning(session: Session): session is Session & { countdown: Countdown } {
+export function isCountdownRunning(
+  session: Session,
+): session is Session & { countdown: Countdown } {
   const isBetweenRounds = Boolean(session.items[session.currentIndex]?.attempt);
   return session.status === 'in_progress' && session.countdown !== null && !isBetweenRounds;
 }

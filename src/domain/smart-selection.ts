@@ -4,12 +4,7 @@ import type { RecentAnswer } from './coaching';
 import { getItemAt, groupBy } from './collections';
 import { DIFFICULTIES, type Difficulty } from './content';
 import { shuffleItems, type Random } from './random';
-import {
-  selectUnseenFirst,
-  shuffleByPassage,
-  type AnswerTimes,
-  type Candidate,
-} from './selection';
+import { selectUnseenFirst, shuffleByPassage, type AnswerTimes, type Candidate } from './selection';
 import { SMART_QUESTION_COUNT } from './session-modes';
 
 export interface LearnerHistory {

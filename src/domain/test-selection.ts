@@ -1,12 +1,7 @@
 import { groupBy, sumBy } from './collections';
 import { DIFFICULTIES, type Difficulty } from './content';
 import { shuffleItems, type Random } from './random';
-import {
-  selectUnseenFirst,
-  shuffleByPassage,
-  type AnswerTimes,
-  type Candidate,
-} from './selection';
+import { selectUnseenFirst, shuffleByPassage, type AnswerTimes, type Candidate } from './selection';
 import { TEST_DIFFICULTY_MIXES, TIMED_MODE_RULES, type TestMode } from './session-modes';
 
 /** Divides `total` in proportion to `sizes` by largest remainder, with ties broken at random. */

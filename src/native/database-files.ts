@@ -6,8 +6,8 @@ import {
 } from 'expo-sqlite';
 import { ExpoDialect } from 'kysely-expo';
 
-import contentAssetId from '../../assets/content.db';
 import contentManifest from '../../assets/content-version.json';
+import contentAssetId from '../../assets/content.db';
 import type { DatabaseFiles } from '../db/open-database';
 
 export const deviceDatabaseFiles: DatabaseFiles = {

@@ -1,4 +1,3 @@
-import type { Random } from '../domain/random';
 import type { BackupFiles } from './backup-files';
 import type { Clock } from './clock';
 import type { Device } from './device';
@@ -6,6 +5,7 @@ import type { ReminderScheduler } from './reminder-scheduler';
 import type { CaptureView, ShareSheet } from './share-sheet';
 import type { Speaker } from './speaker';
 import type { TimePicker } from './time-picker';
+import type { Random } from '../domain/random';
 
 /** Everything that differs between the phone, the preview and the tests, apart from the database. */
 export interface Services {

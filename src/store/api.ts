@@ -1,20 +1,25 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
+import type { Dependencies } from './dependencies';
+import { writesSettled } from './toast-slice';
 import { countStoredProgress } from '../db/backup';
 import { listEarnedBadges } from '../db/badges';
 import { getSectionGuide } from '../db/content';
 import { getDailyCard, resolveDailyPicks, saveDailyPicks } from '../db/daily';
 import type { Database } from '../db/database';
 import { listScheduledCards } from '../db/flashcards';
-import { getCoachingOverview, getHomeOverview, getProgressOverview, getStreak } from '../db/overviews';
+import {
+  getCoachingOverview,
+  getHomeOverview,
+  getProgressOverview,
+  getStreak,
+} from '../db/overviews';
 import { listDifficultyProgress, listSectionProgress } from '../db/progress';
 import { getReviewOverview } from '../db/review';
 import { searchContent } from '../db/search';
 import { getBestChallengePoints, listPastSessions } from '../db/sessions';
 import type { LocalDate } from '../domain/calendar';
 import type { DailySlot } from '../domain/daily';
-import type { Dependencies } from './dependencies';
-import { writesSettled } from './toast-slice';
 
 export const USER_DATA_TAG = 'UserData';
 
@@ -62,7 +67,11 @@ export const api = createApi({
       // A pick is stored when it is first shown.
       queryFn: (request: { date: LocalDate; slots: DailySlot[] }, queryApi) =>
         defineQuery(async (database) => {
-          const { picks, newPicks } = await resolveDailyPicks(database, request.date, request.slots);
+          const { picks, newPicks } = await resolveDailyPicks(
+            database,
+            request.date,
+            request.slots,
+          );
           if (newPicks.length > 0) {
             const { writeQueue } = queryApi.extra as Dependencies;
             const isSaved = await writeQueue.add(() => saveDailyPicks(database, newPicks));

@@ -1,24 +1,28 @@
-import { createBackup, resetProgress, restoreBackup } from '../db/backup';
-import {
-  BACKUP_SIZE_LIMIT_BYTES,
-  parseBackup,
-  type Backup,
-  type BackupProblem,
-} from '../db/backup-format';
-import type { Database } from '../db/database';
-import { saveSettings } from '../db/settings';
 import { invalidateUserData } from './api';
 import { loadProgress } from './lifecycle-thunks';
 import { progressReplaced } from './progress-replaced';
 import type { AppThunk } from './store';
 import { showError, toastShown } from './toast-slice';
 import { enqueueWrite, flushWrites } from './writes';
+import {
+  countBackupProgress,
+  createBackup,
+  resetProgress,
+  restoreBackup,
+  type ProgressCounts,
+} from '../db/backup';
+import { parseBackup, type Backup, type BackupProblem } from '../db/backup-format';
+import type { Database } from '../db/database';
+import { saveSettings } from '../db/settings';
+import { BACKUP_SIZE_LIMIT_BYTES } from '../domain/backup-limit';
 
 /**
  * Runs `replace`, then drops the sessions in memory and the queued writes, which belong to the old
  * progress. If `replace` fails, nothing has changed and false is returned.
  */
-function replaceProgress(replace: (database: Database) => Promise<void>): AppThunk<Promise<boolean>> {
+function replaceProgress(
+  replace: (database: Database) => Promise<void>,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { database, writeQueue }) => {
     try {
       await writeQueue.runInsteadOfQueued(async () => {
@@ -80,7 +84,12 @@ export function exportBackup(): AppThunk<Promise<void>> {
   };
 }
 
-export type PickedBackup = { backup: Backup } | { problem: BackupProblem | { cause: 'unreadable' } };
+export interface ValidBackup {
+  backup: Backup;
+  counts: ProgressCounts;
+}
+
+export type PickedBackup = ValidBackup | { problem: BackupProblem | { cause: 'unreadable' } };
 
 /** Lets the learner pick a file and validates it, without changing anything. Null if cancelled. */
 export function pickBackup(): AppThunk<Promise<PickedBackup | null>> {
@@ -89,7 +98,10 @@ export function pickBackup(): AppThunk<Promise<PickedBackup | null>> {
       const file = await services.backupFiles.pickFile();
       if (!file) return null;
       if (file.byteCount > BACKUP_SIZE_LIMIT_BYTES) return { problem: { cause: 'too_large' } };
-      return parseBackup(await file.readText());
+      const result = parseBackup(await file.readText());
+      return 'backup' in result
+        ? { ...result, counts: countBackupProgress(result.backup) }
+        : result;
     } catch {
       return { problem: { cause: 'unreadable' } };
     }

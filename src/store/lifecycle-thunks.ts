@@ -1,10 +1,3 @@
-import { listSections } from '../db/content';
-import { getBookmarkTimes } from '../db/review';
-import { listUnfinishedSessions } from '../db/sessions';
-import { getSettings } from '../db/settings';
-import { isCheckDue } from '../domain/countdown';
-import { isCountdownRunning } from '../domain/session';
-import { isTestMode } from '../domain/session-modes';
 import { bookmarksLoaded } from './bookmarks-slice';
 import { hourChanged } from './day-slice';
 import { foregroundChanged } from './device-slice';
@@ -15,6 +8,13 @@ import { syncReminders } from './settings-thunks';
 import { stopSpeech } from './speech-thunks';
 import type { AppThunk } from './store';
 import { flushWrites } from './writes';
+import { listSections } from '../db/content';
+import { getBookmarkTimes } from '../db/review';
+import { listUnfinishedSessions } from '../db/sessions';
+import { getSettings } from '../db/settings';
+import { isCheckDue } from '../domain/countdown';
+import { isCountdownRunning } from '../domain/session';
+import { isTestMode } from '../domain/session-modes';
 
 /** Follows the wall clock: updates the local date and hour, and advances running countdowns. */
 export function checkClock(): AppThunk {

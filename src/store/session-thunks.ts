@@ -1,3 +1,8 @@
+import { api } from './api';
+import { selectRunningTest, sessionChanged, sessionLoaded } from './sessions-slice';
+import type { AppThunk } from './store';
+import { toastShown } from './toast-slice';
+import { enqueueWrite } from './writes';
 import { getSessionContent } from '../db/content';
 import { planSession, type SessionRequest } from '../db/plan-session';
 import { saveSession } from '../db/save-session';
@@ -5,11 +10,6 @@ import { findSession } from '../db/sessions';
 import { getDailySessionId, listOpenSlots, type DailySlot } from '../domain/daily';
 import { createSession, hasTestExpired, type SessionPlan } from '../domain/session';
 import { applySessionEvent, type SessionEvent } from '../domain/session-events';
-import { api } from './api';
-import { selectRunningTest, sessionChanged, sessionLoaded } from './sessions-slice';
-import type { AppThunk } from './store';
-import { toastShown } from './toast-slice';
-import { enqueueWrite } from './writes';
 
 /** Applies `event` in memory at once, then queues the write of whatever changed. */
 export function sendSessionEvent(sessionId: string, event: SessionEvent): AppThunk {
@@ -23,7 +23,8 @@ export function sendSessionEvent(sessionId: string, event: SessionEvent): AppThu
     dispatch(sessionChanged(session));
 
     const hasEnded = session.status !== previous.status;
-    if (hasEnded && hasTestExpired(session)) dispatch(toastShown({ kind: 'test_expired', sessionId }));
+    if (hasEnded && hasTestExpired(session))
+      dispatch(toastShown({ kind: 'test_expired', sessionId }));
     const isOnlyTick = event.type === 'clockChecked' && session.items === previous.items;
     // The next write carries the countdown, so ticks need not pile up behind a failed write.
     if (isOnlyTick && toast.hasUnsavedWrites) return;
@@ -55,7 +56,9 @@ function openPlan(sessionId: string, plan: SessionPlan): AppThunk<Promise<void>>
     const session = createSession(sessionId, plan, now);
     dispatch(sessionLoaded({ session, ...content }));
     dispatch(
-      enqueueWrite((target) => saveSession(target, null, session, now.date), { invalidates: false }),
+      enqueueWrite((target) => saveSession(target, null, session, now.date), {
+        invalidates: false,
+      }),
     );
   };
 }

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { progressReplaced } from './progress-replaced';
 import type { SessionContent } from '../db/content';
 import { isCountdownRunning, type Session } from '../domain/session';
 import { isTestMode } from '../domain/session-modes';
-import { progressReplaced } from './progress-replaced';
 
 /** The sessions opened since launch. They are ahead of the database while writes are queued. */
 interface SessionsState extends SessionContent {

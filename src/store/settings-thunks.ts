@@ -1,10 +1,10 @@
-import { saveSettings } from '../db/settings';
-import { listReminders, type Settings } from '../domain/settings';
 import { notificationPermissionChecked } from './device-slice';
 import { settingsChanged } from './settings-slice';
 import type { AppThunk } from './store';
 import { showError } from './toast-slice';
 import { enqueueWrite } from './writes';
+import { saveSettings } from '../db/settings';
+import { listReminders, type Settings } from '../domain/settings';
 
 /** Makes the scheduled reminders match the settings and the permission. Calls run in order. */
 export function syncReminders(): AppThunk<Promise<void>> {

@@ -1,7 +1,7 @@
-import { toSpokenText } from '../domain/speech';
 import { speechSourceChanged } from './device-slice';
 import type { AppThunk } from './store';
 import { toastShown } from './toast-slice';
+import { toSpokenText } from '../domain/speech';
 
 export function startSpeech(sourceId: string, text: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
@@ -10,7 +10,9 @@ export function startSpeech(sourceId: string, text: string): AppThunk<Promise<vo
     if (getState().device.speechSourceId !== sourceId) return;
     dispatch(speechSourceChanged(null));
     if (result === 'unavailable') {
-      dispatch(toastShown({ kind: 'no_voice', message: 'Read-aloud not available on this device' }));
+      dispatch(
+        toastShown({ kind: 'no_voice', message: 'Read-aloud not available on this device' }),
+      );
     }
   };
 }

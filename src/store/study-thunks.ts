@@ -1,19 +1,21 @@
+import { bookmarkChanged } from './bookmarks-slice';
+import type { AppThunk } from './store';
+import { toastShown } from './toast-slice';
+import { enqueueWrite } from './writes';
 import { markBadgeSeen } from '../db/badges';
 import { saveCardProgress } from '../db/flashcards';
 import { saveBookmark, setMistakeResolved, type ReviewListKind } from '../db/review';
 import type { BadgeId } from '../domain/badges';
 import type { CardProgress } from '../domain/flashcards';
-import { bookmarkChanged } from './bookmarks-slice';
-import type { AppThunk } from './store';
-import { toastShown } from './toast-slice';
-import { enqueueWrite } from './writes';
 
 /** Stores the bookmark, or removes it if `createdAt` is null. */
 export function setBookmark(questionId: string, createdAt: number | null): AppThunk {
   return (dispatch) => {
     dispatch(bookmarkChanged({ questionId, createdAt }));
     dispatch(
-      enqueueWrite((database) => saveBookmark(database, questionId, createdAt), { invalidates: true }),
+      enqueueWrite((database) => saveBookmark(database, questionId, createdAt), {
+        invalidates: true,
+      }),
     );
   };
 }

@@ -1,7 +1,7 @@
-import type { Database } from '../db/database';
 import { invalidateUserData } from './api';
 import type { AppThunk } from './store';
 import { writesSettled } from './toast-slice';
+import type { Database } from '../db/database';
 
 /** Runs the queued writes, starting with one that failed, and shows or hides the retry toast. */
 export function flushWrites(): AppThunk<Promise<boolean>> {

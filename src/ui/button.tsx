@@ -37,7 +37,13 @@ interface ButtonFaceProps {
 }
 
 /** The look of a button, for use inside a card that is tappable as a whole. */
-export function ButtonFace({ label, variant = 'primary', icon, isIconOnly, isCompact }: ButtonFaceProps) {
+export function ButtonFace({
+  label,
+  variant = 'primary',
+  icon,
+  isIconOnly,
+  isCompact,
+}: ButtonFaceProps) {
   const { colors, isNarrow } = useTheme();
   const { fill, text, outline } = VARIANTS[variant];
   const height = isCompact ? MIN_TARGET_SIZE : BUTTON_HEIGHT;
@@ -57,7 +63,9 @@ export function ButtonFace({ label, variant = 'primary', icon, isIconOnly, isCom
         borderColor: colors[outline],
       }}
     >
-      {icon && <Icon name={icon} color={text} size={20} fill={variant === 'warning' ? text : undefined} />}
+      {icon && (
+        <Icon name={icon} color={text} size={20} fill={variant === 'warning' ? text : undefined} />
+      )}
       {!isIconOnly && (
         <Text variant="button" color={text} align="center">
           {label}
@@ -101,11 +109,19 @@ export function ButtonPair({ children, isEqual }: { children: ReactNode; isEqual
 }
 
 type IconButtonProps = Omit<IconProps, 'name'> &
-  Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-expanded'> & { icon: IconName; label: string };
+  Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-expanded'> & {
+    icon: IconName;
+    label: string;
+  };
 
 export function IconButton({ icon, label, color, fill, size, ...touchable }: IconButtonProps) {
   return (
-    <Touchable {...touchable} aria-label={label} pressedOpacity={0.5} style={{ alignItems: 'center' }}>
+    <Touchable
+      {...touchable}
+      aria-label={label}
+      pressedOpacity={0.5}
+      style={{ alignItems: 'center' }}
+    >
       <Icon name={icon} color={touchable.disabled ? 'border' : color} fill={fill} size={size} />
     </Touchable>
   );

@@ -36,7 +36,12 @@ export interface ChoiceProps {
   onPress: () => void;
 }
 
-export function ChoiceCard({ label, isSelected, onPress, children }: ChoiceProps & { children: ReactNode }) {
+export function ChoiceCard({
+  label,
+  isSelected,
+  onPress,
+  children,
+}: ChoiceProps & { children: ReactNode }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -135,10 +140,21 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceGrou
   );
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceGroupProps<Value>) {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>) {
   const { colors } = useTheme();
   return (
-    <Row role="radiogroup" aria-label={label} background="surfaceMuted" radius="full" align="stretch">
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      background="surfaceMuted"
+      radius="full"
+      align="stretch"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -152,9 +168,16 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
           >
             <Row
               justify="center"
-              style={[isSelected && getChoiceStyle(colors, true), { minHeight: 40, borderRadius: RADIUS.full }]}
+              style={[
+                isSelected && getChoiceStyle(colors, true),
+                { minHeight: 40, borderRadius: RADIUS.full },
+              ]}
             >
-              <Text variant="labelMedium" align="center" color={isSelected ? 'selected' : 'textSecondary'}>
+              <Text
+                variant="labelMedium"
+                align="center"
+                color={isSelected ? 'selected' : 'textSecondary'}
+              >
                 {option.label}
               </Text>
             </Row>

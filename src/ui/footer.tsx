@@ -16,9 +16,15 @@ export function Footer({ background, isRounded, children }: FooterProps) {
   const insets = useSafeAreaInsets();
   const radius = isRounded ? RADIUS.lg : 0;
   return (
-    <Stack background={background} style={{ borderTopLeftRadius: radius, borderTopRightRadius: radius }}>
+    <Stack
+      background={background}
+      style={{ borderTopLeftRadius: radius, borderTopRightRadius: radius }}
+    >
       {!background && <Divider />}
-      <Content gap="sm" style={{ paddingTop: SPACING.md, paddingBottom: Math.max(insets.bottom, SPACING.md) }}>
+      <Content
+        gap="sm"
+        style={{ paddingTop: SPACING.md, paddingBottom: Math.max(insets.bottom, SPACING.md) }}
+      >
         {children}
       </Content>
     </Stack>

@@ -16,7 +16,8 @@ export interface StackProps extends ViewProps {
 }
 
 export function Stack(props: StackProps) {
-  const { gap, align, justify, padding, paddingVertical, background, radius, fill, ...view } = props;
+  const { gap, align, justify, padding, paddingVertical, background, radius, fill, ...view } =
+    props;
   const { colors } = useTheme();
   return (
     <View
@@ -63,7 +64,12 @@ export function Card({ style, ...props }: StackProps) {
   const { colors } = useTheme();
   const outline = { borderWidth: BORDER_WIDTH.default, borderColor: colors.border };
   return (
-    <Stack background="surface" radius="lg" {...props} style={[outline, { overflow: 'hidden' }, style]} />
+    <Stack
+      background="surface"
+      radius="lg"
+      {...props}
+      style={[outline, { overflow: 'hidden' }, style]}
+    />
   );
 }
 

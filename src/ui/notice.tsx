@@ -4,6 +4,7 @@ import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Row, Stack } from './layout';
 import { Text } from './text';
+import { SPACING } from './tokens';
 
 const TONES = {
   warning: { fill: 'warningContainer', icon: 'warning' },
@@ -25,7 +26,7 @@ export function Notice({ tone, icon, message, action, trailing }: NoticeProps) {
       <Icon name={icon} color={TONES[tone].icon} size={20} />
       <Stack fill align="flex-start">
         <Text>{message}</Text>
-        {action}
+        {action && <Stack style={{ marginVertical: -SPACING.sm }}>{action}</Stack>}
       </Stack>
       {trailing}
     </Row>

@@ -1,8 +1,8 @@
-import type { Outcome } from '../domain/session';
 import type { ColorToken } from './colors';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Disc } from './layout';
+import type { Outcome } from '../domain/session';
 
 interface MarkerColors {
   fill?: ColorToken;

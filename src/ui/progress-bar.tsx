@@ -10,10 +10,19 @@ interface ProgressBarProps {
 }
 
 /** Decorative: the text beside it gives the value. */
-export function ProgressBar({ share, color = 'primary', track = 'border', height = 4 }: ProgressBarProps) {
+export function ProgressBar({
+  share,
+  color = 'primary',
+  track = 'border',
+  height = 4,
+}: ProgressBarProps) {
   return (
     <Stack aria-hidden background={track} radius="full" style={{ height, overflow: 'hidden' }}>
-      <Stack background={color} radius="full" style={{ height, width: `${Math.min(share, 1) * 100}%` }} />
+      <Stack
+        background={color}
+        radius="full"
+        style={{ height, width: `${Math.min(share, 1) * 100}%` }}
+      />
     </Stack>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { parseMarkup } from '../domain/markup';
 import type { ColorToken } from './colors';
 import { Text, type TextProps } from './text';
 import { useTheme } from './theme';
 import { FONTS, TEXT_VARIANTS, type TextVariant } from './tokens';
+import { parseMarkup } from '../domain/markup';
 
 interface SpanProps {
   color?: ColorToken;

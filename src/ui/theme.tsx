@@ -1,8 +1,8 @@
 import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import type { ThemeSetting } from '../domain/settings';
 import { COLOR_SCHEMES, type Colors, type ColorScheme } from './colors';
+import type { ThemeSetting } from '../domain/settings';
 
 const LARGE_TEXT_SCALE = 1.3;
 const NARROW_WIDTH = 380;
@@ -24,7 +24,13 @@ function createTheme(scheme: ColorScheme, fontScale: number, isNarrow: boolean):
 const FIXED_LIGHT_THEME = createTheme('light', 1, false);
 const ThemeContext = createContext(FIXED_LIGHT_THEME);
 
-export function ThemeProvider({ setting, children }: { setting: ThemeSetting; children: ReactNode }) {
+export function ThemeProvider({
+  setting,
+  children,
+}: {
+  setting: ThemeSetting;
+  children: ReactNode;
+}) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { fontScale, width } = useWindowDimensions();
   const scheme = setting === 'system' ? systemScheme : setting;

@@ -21,7 +21,15 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
-export function TopBar({ exit, onExit, title, titleVariant, color, children, actions }: TopBarProps) {
+export function TopBar({
+  exit,
+  onExit,
+  title,
+  titleVariant,
+  color,
+  children,
+  actions,
+}: TopBarProps) {
   return (
     <Content style={{ paddingHorizontal: SPACING.xl - ICON_BUTTON_INSET }}>
       <Row style={{ minHeight: 56 }}>
@@ -50,7 +58,15 @@ export function TopBarInset({ children }: { children: ReactNode }) {
   return <Stack style={{ paddingRight: ICON_BUTTON_INSET }}>{children}</Stack>;
 }
 
-export function StepProgress({ noun, step, stepCount }: { noun: string; step: number; stepCount: number }) {
+export function StepProgress({
+  noun,
+  step,
+  stepCount,
+}: {
+  noun: string;
+  step: number;
+  stepCount: number;
+}) {
   return (
     <Row gap="md" accessible role="progressbar" aria-label={`${noun} ${step} of ${stepCount}`}>
       <Stack fill>

@@ -4,13 +4,13 @@ import { rmSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sql, SqliteDialect, type Insertable } from 'kysely';
 
+import { listEntries, type Bank } from './load-bank';
+import { isAccepted } from './review/verdicts';
 import type { ContentTables } from '../../src/db/content-tables';
 import { createDatabase } from '../../src/db/database';
 import { encodeQuestion } from '../../src/db/question-rows';
 import { getQuestionText } from '../../src/domain/question-text';
 import { normaliseText } from '../../src/domain/search';
-import { listEntries, type Bank } from './load-bank';
-import { isAccepted } from './review/verdicts';
 
 type ContentRows = {
   [Name in Exclude<keyof ContentTables, 'contentMetadata'>]: Insertable<ContentTables[Name]>[];

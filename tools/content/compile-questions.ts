@@ -1,5 +1,11 @@
 import type { z } from 'zod';
 
+import type * as schema from './schema';
+import {
+  CAUSE_EFFECT_OPTIONS,
+  CLAIM_OPTIONS,
+  type SectionDefinition,
+} from './section-definitions';
 import { createRange, getItemAt } from '../../src/domain/collections';
 import type {
   OptionNote,
@@ -8,12 +14,6 @@ import type {
   TwoBlankQuestion,
 } from '../../src/domain/content';
 import { createRandom, shuffleItems } from '../../src/domain/random';
-import type * as schema from './schema';
-import {
-  CAUSE_EFFECT_OPTIONS,
-  CLAIM_OPTIONS,
-  type SectionDefinition,
-} from './section-definitions';
 
 type CommonSource = Pick<SingleQuestion, 'id' | 'difficulty' | 'skill' | 'explanation'>;
 type Options = Pick<SingleQuestion, 'options' | 'optionNotes' | 'correct'>;
@@ -38,11 +38,11 @@ function shuffleOptions(
   seed: string,
   key: string,
   distractors: (OptionNote & { text: string })[],
+  keyPosition = 0,
 ): Options {
-  const entries = shuffleItems(
-    [{ text: key, note: null }, ...distractors.map(({ text, ...note }) => ({ text, note }))],
-    createRandom(seed),
-  );
+  const sourceEntries: { text: string; note: OptionNote | null }[] = distractors.map(({ text, ...note }) => ({ text, note }));
+  sourceEntries.splice(keyPosition, 0, { text: key, note: null });
+  const entries = shuffleItems(sourceEntries, createRandom(seed));
   return {
     options: entries.map(({ text }) => text),
     optionNotes: entries.map(({ note }) => note),
@@ -57,7 +57,7 @@ export function compileChoice(
   return compileSingle(source, sectionId, {
     stimulus: source.stimulus,
     stem: source.stem,
-    ...shuffleOptions(source.id, source.key, source.distractors),
+    ...shuffleOptions(source.id, source.key, source.distractors, source.keyPosition),
   });
 }
 
@@ -65,8 +65,8 @@ export function compileTwoBlank(
   source: z.infer<typeof schema.twoBlankSchema>,
   sectionId: string,
 ): TwoBlankQuestion {
-  const blanks = source.blanks.map(({ key, distractors }, blankIndex) =>
-    shuffleOptions(`${source.id}/${blankIndex}`, key, distractors),
+  const blanks = source.blanks.map(({ key, distractors, keyPosition }, blankIndex) =>
+    shuffleOptions(`${source.id}/${blankIndex}`, key, distractors, keyPosition),
   );
   return {
     ...compileCommon(source, sectionId),
@@ -87,23 +87,19 @@ export function compileClaims(
   const claims = source.claims.map((claim, index) => ({
     ...claim,
     label: getItemAt(ROMAN_LABELS, index),
+    verdict: claim.holds ? claimWording.holds : claimWording.fails,
   }));
   const optionNotes = CLAIM_OPTIONS.map(({ accepts }) => {
     const misjudgedClaims = claims.filter((claim, index) => claim.holds !== accepts[index]);
     if (misjudgedClaims.length === 0) return null;
     return {
-      rationale: misjudgedClaims.map(({ label, rationale }) => `${label}: ${rationale}`).join('\n'),
+      rationale: misjudgedClaims.map(({ label, verdict, rationale }) => `*${label} · ${verdict}:* ${rationale}`).join('\n'),
       distractorType: misjudgedClaims.find((claim) => !claim.holds)?.distractorType ?? null,
     };
   });
   return compileSingle(source, sectionId, {
     stimulus: source.stimulus,
-    statements: claims.map(({ label, text, holds, rationale }) => ({
-      label,
-      text,
-      verdict: holds ? claimWording.holds : claimWording.fails,
-      rationale,
-    })),
+    statements: claims.map(({ label, text, verdict, rationale }) => ({ label, text, verdict, rationale })),
     stem: claimWording.stem,
     options: CLAIM_OPTIONS.map(({ text }) => text),
     optionNotes,
@@ -148,7 +144,7 @@ export function compileClassification(
       rationale,
     })),
     stem: 'Which sequence classifies the four statements?',
-    ...shuffleOptions(source.id, key, source.distractors),
+    ...shuffleOptions(source.id, key, source.distractors, source.keyPosition),
   });
 }
 
@@ -179,7 +175,7 @@ export function compileOddSentence(
   const distractors = source.sentences.map((sentence) => ({ ...sentence, distractorType: null }));
   return compileSingle(source, sectionId, {
     stem: 'Four of these sentences form a paragraph. Which one does not belong?',
-    ...shuffleOptions(source.id, source.oddSentence, distractors),
+    ...shuffleOptions(source.id, source.oddSentence, distractors, source.keyPosition),
   });
 }
 
@@ -192,7 +188,7 @@ export function compileCloze(
       passageId: source.id,
       stem: `Which option best fills blank ${blankIndex + 1}?`,
       blankIndex,
-      ...shuffleOptions(question.id, question.key, question.distractors),
+      ...shuffleOptions(question.id, question.key, question.distractors, question.keyPosition),
     }),
   );
 }
@@ -206,7 +202,7 @@ export function compileReading(
       passageId: source.id,
       stem: question.stem,
       evidence: question.evidence,
-      ...shuffleOptions(question.id, question.key, question.distractors),
+      ...shuffleOptions(question.id, question.key, question.distractors, question.keyPosition),
     }),
   );
 }

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { getItemAt } from '../../src/domain/collections';
-import { shuffleItems, type Random } from '../../src/domain/random';
 import {
   CAUSE_EFFECT_OPTIONS,
   CLAIM_OPTIONS,
   hasFixedOptions,
   type SectionDefinition,
 } from './section-definitions';
+import { getItemAt } from '../../src/domain/collections';
+import { shuffleItems, type Random } from '../../src/domain/random';
 
 const rivals = z.array(z.string()).min(3).max(5);
 

@@ -4,11 +4,11 @@ import path from 'node:path';
 import { load, YAMLException } from 'js-yaml';
 import { z, ZodError } from 'zod';
 
-import { DECK_IDS, type Flashcard } from '../../src/domain/content';
 import { parseItem, type ParsedItem } from './parse-item';
 import { readVerdicts, type Verdicts } from './review/verdicts';
 import { flashcardSchema, sectionSchema, type SectionSource } from './schema';
 import { SECTION_DEFINITIONS, type SectionDefinition } from './section-definitions';
+import { DECK_IDS, type Flashcard } from '../../src/domain/content';
 
 export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
 

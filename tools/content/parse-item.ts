@@ -1,7 +1,7 @@
-import type { Passage, Question } from '../../src/domain/content';
 import * as compile from './compile-questions';
 import * as schema from './schema';
 import type { SectionDefinition } from './section-definitions';
+import type { Passage, Question } from '../../src/domain/content';
 
 /** One entry of a question file: a question, or a passage with its questions. */
 export interface ParsedItem {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { DIFFICULTIES, DISTRACTOR_TYPES } from '../../src/domain/content';
 import { CAUSE_EFFECT_OPTIONS, READING_SKILLS } from './section-definitions';
+import { DIFFICULTIES, DISTRACTOR_TYPES } from '../../src/domain/content';
 
 const text = z.string().trim().min(1);
 const skill = z.string().regex(/^[a-z][a-z_]*$/, 'expected a snake_case identifier');
@@ -13,6 +13,8 @@ const relation = z.enum(CAUSE_EFFECT_OPTIONS.map((option) => option.relation));
 const distractor = z.strictObject({ text, distractorType, rationale: text });
 const threeDistractors = z.array(distractor).length(3);
 const threeOrFourDistractors = z.array(distractor).min(3).max(4);
+/** Set when a key is corrected, so that every option keeps its index. See docs/content.md. */
+const keyPosition = z.int().min(0).max(4).optional();
 const common = { id: questionId, difficulty, skill, explanation: text };
 
 export const choiceSchema = z.strictObject({
@@ -20,6 +22,7 @@ export const choiceSchema = z.strictObject({
   stimulus: text,
   stem: text,
   key: text,
+  keyPosition,
   distractors: threeDistractors,
 });
 
@@ -33,7 +36,7 @@ export const twoBlankSchema = z.strictObject({
   ...common,
   stimulus: text,
   blanks: z
-    .array(z.strictObject({ key: text, distractors: z.array(distractor).length(2) }))
+    .array(z.strictObject({ key: text, keyPosition, distractors: z.array(distractor).length(2) }))
     .length(2),
 });
 
@@ -62,6 +65,7 @@ export const causeEffectSchema = z
 
 export const classificationSchema = z.strictObject({
   ...common,
+  keyPosition,
   statements: z
     .array(z.strictObject({ text, category: z.enum(['F', 'I', 'J']), rationale: text }))
     .length(4),
@@ -81,6 +85,7 @@ export const oddSentenceSchema = z.strictObject({
   ...common,
   sentences: z.array(z.strictObject({ text, rationale: text })).length(4),
   oddSentence: text,
+  keyPosition,
 });
 
 const passage = {
@@ -89,7 +94,7 @@ const passage = {
   title: text,
   body: text,
 };
-const passageQuestion = { id: questionId, key: text, explanation: text };
+const passageQuestion = { id: questionId, key: text, keyPosition, explanation: text };
 
 export const clozeSchema = z.strictObject({
   ...passage,

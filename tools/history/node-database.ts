@@ -11,7 +11,8 @@ const CONTENT_PATH = path.resolve(__dirname, '../../assets/content.db');
 
 /** Opens a learner's database at `filePath` in Node, with the built content attached. */
 export async function openNodeDatabase(filePath = ':memory:'): Promise<Database> {
-  const rejectChange = () => Promise.reject(new Error(`${CONTENT_PATH} is out of date; run content:build`));
+  const rejectChange = () =>
+    Promise.reject(new Error(`${CONTENT_PATH} is out of date; run content:build`));
   const files = {
     contentVersion: contentManifest.version,
     open: async () => new SqliteDialect({ database: new Sqlite(filePath) }),

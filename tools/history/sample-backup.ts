@@ -1,6 +1,6 @@
-import { createBackup } from '../../src/db/backup';
 import { openNodeDatabase } from './node-database';
 import { simulateHistory, type HistoryOptions } from './simulate-history';
+import { createBackup } from '../../src/db/backup';
 
 export const SAMPLE_HISTORY = { seed: 'sample', dayCount: 60, attemptCount: 900 };
 

@@ -34,7 +34,12 @@ function pickItem<Item>(items: readonly Item[], random: Random): Item {
 export function createWrongAnswer(question: Question, random: Random): Answer {
   if (question.type === 'order') return [...question.correct].reverse();
   const wrongOptions = listOptionGroups(question).map((options, groupIndex) =>
-    pickItem(createRange(options.length).filter((index) => index !== [question.correct].flat()[groupIndex]), random),
+    pickItem(
+      createRange(options.length).filter(
+        (index) => index !== [question.correct].flat()[groupIndex],
+      ),
+      random,
+    ),
   );
   return question.type === 'single' ? getItemAt(wrongOptions, 0) : wrongOptions;
 }
@@ -45,11 +50,21 @@ function chooseRequest(sectionIds: string[], random: Random): SessionRequest {
   if (roll < 0.15) return { kind: 'exam' };
   if (roll < 0.2) return { kind: 'challenge' };
   if (roll < 0.6) return { kind: 'quiz', sectionId: undefined, questionCount: 10 };
-  return { kind: 'practice', sectionId: pickItem(sectionIds, random), difficulty: pickItem(DIFFICULTIES, random) };
+  return {
+    kind: 'practice',
+    sectionId: pickItem(sectionIds, random),
+    difficulty: pickItem(DIFFICULTIES, random),
+  };
 }
 
 /** Plays and stores one session on `date`, and returns its number of attempts. */
-async function playSession(database: Database, id: string, request: SessionRequest, date: LocalDate, random: Random) {
+async function playSession(
+  database: Database,
+  id: string,
+  request: SessionRequest,
+  date: LocalDate,
+  random: Random,
+) {
   let now = createInstant(Date.parse(date), 0);
   const plan = await planSession(database, request, now, random);
   if (plan.questionIds.length === 0) return 0;
@@ -63,10 +78,15 @@ async function playSession(database: Database, id: string, request: SessionReque
   for (const [itemIndex, questionId] of plan.questionIds.entries()) {
     const question = questions[questionId] as Question;
     const sectionAccuracy = 0.45 + 0.45 * createRandom(question.sectionId)();
-    const answer = random() < sectionAccuracy ? question.correct : createWrongAnswer(question, random);
+    const answer =
+      random() < sectionAccuracy ? question.correct : createWrongAnswer(question, random);
     const maxSeconds = plan.mode === 'challenge' || plan.mode === 'exam' ? 28 : 85;
     now = createInstant(now.epochMs + Math.round((15 + random() * maxSeconds) * SECOND_MS), 0);
-    sendEvent(isTestMode(plan.mode) ? { type: 'drafted', itemIndex, draft: answer } : { type: 'answered', itemIndex, answer });
+    sendEvent(
+      isTestMode(plan.mode)
+        ? { type: 'drafted', itemIndex, draft: answer }
+        : { type: 'answered', itemIndex, answer },
+    );
     sendEvent({ type: 'moved', itemIndex, targetIndex: itemIndex + 1 });
   }
   sendEvent({ type: 'submitted' });
@@ -87,14 +107,27 @@ export async function simulateHistory(database: Database, options: HistoryOption
     if (daysLeft > RECENT_UNBROKEN_DAY_COUNT && random() < REST_DAY_SHARE) continue;
     const date = addDays(lastDate, -daysLeft);
     do {
-      storedCount += await playSession(database, `${seed}-${sessionCount++}`, chooseRequest(sectionIds, random), date, random);
+      storedCount += await playSession(
+        database,
+        `${seed}-${sessionCount++}`,
+        chooseRequest(sectionIds, random),
+        date,
+        random,
+      );
     } while (storedCount < (attemptCount * (dayIndex + 1)) / dayCount);
   }
 
-  const cards = shuffleItems(await listScheduledCards(database), random).slice(0, STUDIED_CARD_COUNT);
+  const cards = shuffleItems(await listScheduledCards(database), random).slice(
+    0,
+    STUDIED_CARD_COUNT,
+  );
   for (const { id } of cards) {
     const studiedOn = addDays(lastDate, -Math.floor(random() * 3));
-    await saveCardProgress(database, id, scheduleCard({ box: Math.floor(random() * 4), dueOn: studiedOn }, 'know', studiedOn));
+    await saveCardProgress(
+      database,
+      id,
+      scheduleCard({ box: Math.floor(random() * 4), dueOn: studiedOn }, 'know', studiedOn),
+    );
   }
   await database.updateTable('badge').set({ isSeen: 1 }).execute();
 }

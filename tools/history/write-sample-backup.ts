@@ -8,6 +8,9 @@ const OUTPUT_PATH = 'artifacts/sample-backup.json';
 
 runCommand(async () => {
   mkdirSync('artifacts', { recursive: true });
-  writeFileSync(OUTPUT_PATH, await createSampleBackup({ ...SAMPLE_HISTORY, lastDate: systemClock.getNow().date }));
+  writeFileSync(
+    OUTPUT_PATH,
+    await createSampleBackup({ ...SAMPLE_HISTORY, lastDate: systemClock.getNow().date }),
+  );
   console.log(`Wrote ${OUTPUT_PATH}. Restore it from Settings in the preview.`);
 });

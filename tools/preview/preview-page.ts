@@ -31,9 +31,17 @@ export class PreviewPage {
     page.context().on('request', (request) => this.requestUrls.push(request.url()));
   }
 
-  static async open(browser: Browser, origin: string, options: PreviewOptions): Promise<PreviewPage> {
+  static async open(
+    browser: Browser,
+    origin: string,
+    options: PreviewOptions,
+  ): Promise<PreviewPage> {
     const { viewport = PHONE_VIEWPORT, fontScale = 1, time, ...emulation } = options;
-    const context = await browser.newContext({ viewport, timezoneId: 'Asia/Kolkata', ...emulation });
+    const context = await browser.newContext({
+      viewport,
+      timezoneId: 'Asia/Kolkata',
+      ...emulation,
+    });
     context.setDefaultTimeout(TIMEOUT_MS);
     const page = await context.newPage();
     const preview = new PreviewPage(page, await context.newCDPSession(page));
@@ -62,7 +70,11 @@ export class PreviewPage {
   }
 
   /** Holds `element`, then drags it by the given offset in small steps. */
-  async drag(element: Locator, offset: { x: number; y: number; holdMs: number }, beforeDrop?: () => Promise<void>) {
+  async drag(
+    element: Locator,
+    offset: { x: number; y: number; holdMs: number },
+    beforeDrop?: () => Promise<void>,
+  ) {
     const box = await element.boundingBox();
     if (!box) throw new Error('element to drag has no bounding box');
     const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
@@ -79,7 +91,9 @@ export class PreviewPage {
   async pickBackup(text: string): Promise<void> {
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap(/^Restore from a backup/);
-    await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+    await (
+      await chooser
+    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
   }
 
   /** Restores `text`, starting and ending on Home. */

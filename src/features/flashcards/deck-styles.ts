@@ -2,7 +2,10 @@ import type { DeckId } from '../../domain/content';
 import type { ArtworkName } from '../../ui/artwork';
 import type { ColorToken } from '../../ui/colors';
 
-export const DECK_STYLES: Record<DeckId, { artwork: ArtworkName; tile: ColorToken; onTile: ColorToken }> = {
+export const DECK_STYLES: Record<
+  DeckId,
+  { artwork: ArtworkName; tile: ColorToken; onTile: ColorToken }
+> = {
   tone: { artwork: 'deck-tone', tile: 'tilePink', onTile: 'onAccent' },
   signal: { artwork: 'deck-signal', tile: 'tileYellow', onTile: 'onAccent' },
   reasoning_terms: { artwork: 'deck-reasoning-terms', tile: 'tileBlue', onTile: 'onEmphasis' },

@@ -1,8 +1,14 @@
+import { DECK_STYLES } from './deck-styles';
 import { QueryStatus } from '../../common/query-status';
 import { useAppNavigation } from '../../common/routes';
 import { BackBar, Screen } from '../../common/screen';
 import { DECK_IDS, type DeckId } from '../../domain/content';
-import { DECK_TITLES, listDueCards, listNewCards, type ScheduledCard } from '../../domain/flashcards';
+import {
+  DECK_TITLES,
+  listDueCards,
+  listNewCards,
+  type ScheduledCard,
+} from '../../domain/flashcards';
 import { useListScheduledCardsQuery } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { Artwork } from '../../ui/artwork';
@@ -14,7 +20,6 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Caption, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { DECK_STYLES } from './deck-styles';
 
 function describeStatus(cards: ScheduledCard[], dueCount: number): string {
   const newCount = listNewCards(cards).length;
@@ -26,12 +31,18 @@ function describeStatus(cards: ScheduledCard[], dueCount: number): string {
 function DeckCard({ deck, cards }: { deck: DeckId; cards: ScheduledCard[] }) {
   const navigation = useAppNavigation();
   const { isNarrow, isLargeText } = useTheme();
-  const dueCount = listDueCards(cards, useAppSelector(({ day }) => day.date)).length;
+  const dueCount = listDueCards(
+    cards,
+    useAppSelector(({ day }) => day.date),
+  ).length;
   const knownCount = cards.filter(({ progress }) => progress && progress.box > 0).length;
   const counts = `${cards.length} cards · ${knownCount} known`;
   const status = describeStatus(cards, dueCount);
   return (
-    <Touchable aria-label={`${DECK_TITLES[deck]}, ${counts}, ${status}`} onPress={() => navigation.navigate('Study', { deck })}>
+    <Touchable
+      aria-label={`${DECK_TITLES[deck]}, ${counts}, ${status}`}
+      onPress={() => navigation.navigate('Study', { deck })}
+    >
       <Card style={{ flexDirection: 'row' }}>
         <Stack justify="center" background={DECK_STYLES[deck].tile}>
           <Artwork name={DECK_STYLES[deck].artwork} width={isNarrow || isLargeText ? 64 : 96} />
@@ -57,17 +68,25 @@ export function DecksScreen() {
   const navigation = useAppNavigation();
   const query = useListScheduledCardsQuery();
   const cards = query.data;
-  const dueCount = listDueCards(cards ?? [], useAppSelector(({ day }) => day.date)).length;
+  const dueCount = listDueCards(
+    cards ?? [],
+    useAppSelector(({ day }) => day.date),
+  ).length;
   const footer = dueCount > 0 && (
     <Footer>
-      <Button label={`Study ${formatCount(dueCount, 'due card')}`} onPress={() => navigation.navigate('Study', {})} />
+      <Button
+        label={`Study ${formatCount(dueCount, 'due card')}`}
+        onPress={() => navigation.navigate('Study', {})}
+      />
     </Footer>
   );
   return (
     <Screen header={<BackBar title="Flashcards" />} footer={footer}>
       {cards ? (
         <Content gap="md">
-          <Text color="textSecondary">Learn the words that decide an answer. Cards you know come back less often.</Text>
+          <Text color="textSecondary">
+            Learn the words that decide an answer. Cards you know come back less often.
+          </Text>
           {DECK_IDS.map((deck) => (
             <DeckCard key={deck} deck={deck} cards={cards.filter((card) => card.deck === deck)} />
           ))}

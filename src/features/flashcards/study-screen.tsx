@@ -1,10 +1,19 @@
 import { useState } from 'react';
 
+import { describeDueDate } from './due-text';
+import { Flashcard } from './flashcard';
+import { useStudyQueue } from './use-study-queue';
 import { QueryStatus } from '../../common/query-status';
 import { useAppNavigation, type ScreenProps } from '../../common/routes';
 import { BackBar, Screen } from '../../common/screen';
 import type { DeckId } from '../../domain/content';
-import { findNextDueDate, listDueCards, scheduleCard, type CardRating, type ScheduledCard } from '../../domain/flashcards';
+import {
+  findNextDueDate,
+  listDueCards,
+  scheduleCard,
+  type CardRating,
+  type ScheduledCard,
+} from '../../domain/flashcards';
 import { stripMarkup } from '../../domain/markup';
 import { useListScheduledCardsQuery } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
@@ -15,22 +24,40 @@ import { Footer } from '../../ui/footer';
 import { Content, Stack } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { StepProgress, TopBarInset } from '../../ui/top-bar';
-import { describeDueDate } from './due-text';
-import { Flashcard } from './flashcard';
-import { useStudyQueue } from './use-study-queue';
 
-function RatingButton({ card, rating, onRate }: { card: ScheduledCard; rating: CardRating; onRate: (rating: CardRating) => void }) {
+function RatingButton({
+  card,
+  rating,
+  onRate,
+}: {
+  card: ScheduledCard;
+  rating: CardRating;
+  onRate: (rating: CardRating) => void;
+}) {
   const today = useAppSelector(({ day }) => day.date);
   const isKnow = rating === 'know';
   return (
     <Stack gap="sm">
-      <Caption align="center">Back {describeDueDate(scheduleCard(card.progress, rating, today).dueOn, today)}</Caption>
-      <Button variant={isKnow ? 'primary' : 'secondary'} icon={isKnow ? 'check' : 'rotate-ccw'} label={isKnow ? 'Know' : 'Again'} onPress={() => onRate(rating)} />
+      <Caption align="center">
+        Back {describeDueDate(scheduleCard(card.progress, rating, today).dueOn, today)}
+      </Caption>
+      <Button
+        variant={isKnow ? 'primary' : 'secondary'}
+        icon={isKnow ? 'check' : 'rotate-ccw'}
+        label={isKnow ? 'Know' : 'Again'}
+        onPress={() => onRate(rating)}
+      />
     </Stack>
   );
 }
 
-function StudyFinished({ deck, study }: { deck: DeckId | undefined; study: ReturnType<typeof useStudyQueue> }) {
+function StudyFinished({
+  deck,
+  study,
+}: {
+  deck: DeckId | undefined;
+  study: ReturnType<typeof useStudyQueue>;
+}) {
   const navigation = useAppNavigation();
   const today = useAppSelector(({ day }) => day.date);
   const { cards, cardCount, firstTryCount } = study;
@@ -52,11 +79,19 @@ function StudyFinished({ deck, study }: { deck: DeckId | undefined; study: Retur
               onPress={() => navigation.replace('Study', { deck: nextDeck })}
             />
           )}
-          <Button variant={nextDeck ? 'text' : 'primary'} label="Back to decks" onPress={() => navigation.goBack()} />
+          <Button
+            variant={nextDeck ? 'text' : 'primary'}
+            label="Back to decks"
+            onPress={() => navigation.goBack()}
+          />
         </Footer>
       }
     >
-      <EmptyState artwork="deck-complete" title={cardCount > 0 ? 'Deck done for today' : 'Nothing due today'} message={sentences.filter(Boolean).join(' ')} />
+      <EmptyState
+        artwork="deck-complete"
+        title={cardCount > 0 ? 'Deck done for today' : 'Nothing due today'}
+        message={sentences.filter(Boolean).join(' ')}
+      />
     </Screen>
   );
 }
@@ -107,7 +142,11 @@ function Study({ storedCards, deck }: { storedCards: ScheduledCard[]; deck: Deck
   );
 }
 
-export function StudyScreen({ route: { params: { deck } } }: ScreenProps<'Study'>) {
+export function StudyScreen({
+  route: {
+    params: { deck },
+  },
+}: ScreenProps<'Study'>) {
   const query = useListScheduledCardsQuery();
   if (query.data) return <Study storedCards={query.data} deck={deck} />;
   return (

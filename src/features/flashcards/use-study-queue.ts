@@ -1,7 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import type { DeckId } from '../../domain/content';
-import { buildStudyQueue, listDueCards, scheduleCard, type CardRating, type ScheduledCard } from '../../domain/flashcards';
+import {
+  buildStudyQueue,
+  listDueCards,
+  scheduleCard,
+  type CardRating,
+  type ScheduledCard,
+} from '../../domain/flashcards';
 import { invalidateUserData } from '../../store/api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { saveCard } from '../../store/study-thunks';
@@ -11,7 +17,12 @@ export function useStudyQueue(storedCards: ScheduledCard[], deck: DeckId | undef
   const dispatch = useAppDispatch();
   const today = useAppSelector(({ day }) => day.date);
   const [initialQueue] = useState(() =>
-    deck ? buildStudyQueue(storedCards.filter((card) => card.deck === deck), today) : listDueCards(storedCards, today),
+    deck
+      ? buildStudyQueue(
+          storedCards.filter((card) => card.deck === deck),
+          today,
+        )
+      : listDueCards(storedCards, today),
   );
   const [queue, setQueue] = useState(initialQueue);
   const [missedIds, setMissedIds] = useState<string[]>([]);

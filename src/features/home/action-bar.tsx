@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { describeProgress } from './unfinished-sessions';
 import { useAppNavigation } from '../../common/routes';
 import { useRemainingMs } from '../../common/test-timer';
 import { useSessionLauncher } from '../../common/use-session-launcher';
@@ -12,7 +13,6 @@ import { Footer } from '../../ui/footer';
 import { formatCountdown } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { describeProgress } from './unfinished-sessions';
 
 interface BarProps {
   title: string;
@@ -34,7 +34,12 @@ function Bar({ title, detail, actionLabel, onAction, isUrgent }: BarProps) {
             {detail}
           </Text>
         </Stack>
-        <Button isCompact variant={isUrgent ? 'accent' : 'primary'} label={actionLabel} onPress={onAction} />
+        <Button
+          isCompact
+          variant={isUrgent ? 'accent' : 'primary'}
+          label={actionLabel}
+          onPress={onAction}
+        />
       </Row>
     </Footer>
   );
@@ -53,10 +58,16 @@ export function ActionBar({ overview }: { overview: HomeOverview }) {
   const navigation = useAppNavigation();
   const { launchSession, openSession } = useSessionLauncher();
   const today = useAppSelector(({ day }) => day.date);
-  const remainingCount = useAppSelector(({ settings }) => settings.dailyGoal) - overview.answeredTodayCount;
-  const { unfinishedSessions, mistakeCount, sections: [firstSection] } = overview;
+  const remainingCount =
+    useAppSelector(({ settings }) => settings.dailyGoal) - overview.answeredTodayCount;
+  const {
+    unfinishedSessions,
+    mistakeCount,
+    sections: [firstSection],
+  } = overview;
   const resumable =
-    unfinishedSessions.find(({ mode }) => isTestMode(mode)) ?? unfinishedSessions.find(({ startedDate }) => startedDate === today);
+    unfinishedSessions.find(({ mode }) => isTestMode(mode)) ??
+    unfinishedSessions.find(({ startedDate }) => startedDate === today);
 
   if (resumable) {
     return (
@@ -85,11 +96,20 @@ export function ActionBar({ overview }: { overview: HomeOverview }) {
     );
   }
   if (remainingCount <= 0 && mistakeCount > 0) {
-    return <Bar title="Clear your mistakes" detail={`${mistakeCount} waiting for another try`} actionLabel="Review" onAction={() => navigation.navigate('Review')} />;
+    return (
+      <Bar
+        title="Clear your mistakes"
+        detail={`${mistakeCount} waiting for another try`}
+        actionLabel="Review"
+        onAction={() => navigation.navigate('Review')}
+      />
+    );
   }
   return (
     <Bar
-      title={remainingCount > 0 ? `${remainingCount} more to reach your goal` : 'Goal met. Keep going?'}
+      title={
+        remainingCount > 0 ? `${remainingCount} more to reach your goal` : 'Goal met. Keep going?'
+      }
       detail={`Smart practice · ${SMART_QUESTION_COUNT} questions`}
       actionLabel="Start"
       onAction={() => launchSession({ kind: 'smart' })}

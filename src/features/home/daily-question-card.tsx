@@ -19,10 +19,34 @@ interface CardStyle {
 }
 
 const CARD_STYLES: Record<'am' | 'pm' | 'correct' | 'wrong', CardStyle> = {
-  am: { fill: 'accent', text: 'onAccent', label: 'onAccent', button: 'onAccent', artwork: 'daily-morning' },
-  pm: { fill: 'accentEvening', text: 'onEmphasis', label: 'onEmphasis', button: 'onEvening', artwork: 'daily-evening' },
-  correct: { fill: 'successContainer', text: 'textPrimary', label: 'success', button: 'secondary', artwork: 'daily-answered' },
-  wrong: { fill: 'surfaceMuted', text: 'textPrimary', label: 'textSecondary', button: 'secondary', artwork: null },
+  am: {
+    fill: 'accent',
+    text: 'onAccent',
+    label: 'onAccent',
+    button: 'onAccent',
+    artwork: 'daily-morning',
+  },
+  pm: {
+    fill: 'accentEvening',
+    text: 'onEmphasis',
+    label: 'onEmphasis',
+    button: 'onEvening',
+    artwork: 'daily-evening',
+  },
+  correct: {
+    fill: 'successContainer',
+    text: 'textPrimary',
+    label: 'success',
+    button: 'secondary',
+    artwork: 'daily-answered',
+  },
+  wrong: {
+    fill: 'surfaceMuted',
+    text: 'textPrimary',
+    label: 'textSecondary',
+    button: 'secondary',
+    artwork: null,
+  },
 };
 
 function describeCard({ slot, isCorrect, preview }: DailyCard, sectionTitle: string) {
@@ -43,17 +67,33 @@ export function DailyQuestionCard({ card, onPress }: { card: DailyCard; onPress:
   const { style, status, headline, action } = describeCard(card, useSection(card.sectionId).title);
   const title = card.slot === 'am' ? 'Question of the Day' : 'Evening question';
   return (
-    <Touchable aria-label={`${title}, ${status}. ${headline}. ${action}`} pressedOpacity={PRESSED_OPACITY} onPress={onPress}>
-      <Stack gap="sm" padding="lg" radius="lg" background={style.fill} style={{ overflow: 'hidden' }}>
+    <Touchable
+      aria-label={`${title}, ${status}. ${headline}. ${action}`}
+      pressedOpacity={PRESSED_OPACITY}
+      onPress={onPress}
+    >
+      <Stack
+        gap="sm"
+        padding="lg"
+        radius="lg"
+        background={style.fill}
+        style={{ overflow: 'hidden' }}
+      >
         {style.artwork && !isLargeText && (
-          <Stack style={{ position: 'absolute', right: isNarrow ? SPACING.xs : SPACING.md, bottom: 0 }}>
+          <Stack
+            style={{ position: 'absolute', right: isNarrow ? SPACING.xs : SPACING.md, bottom: 0 }}
+          >
             <Artwork name={style.artwork} width={isNarrow ? 104 : 124} />
           </Stack>
         )}
         <Text variant="labelSmall" color={style.label}>
           {title} <Span font="sans">· {status}</Span>
         </Text>
-        <Text variant="titleMedium" color={style.text} numberOfLines={card.isCorrect === null ? 2 : undefined}>
+        <Text
+          variant="titleMedium"
+          color={style.text}
+          numberOfLines={card.isCorrect === null ? 2 : undefined}
+        >
           {headline}
         </Text>
         <Row>

@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 import { useServices } from '../../common/services-context';
 import { createRange } from '../../domain/collections';
@@ -32,7 +32,11 @@ function GoalIndicator({ answeredCount }: { answeredCount: number }) {
   const dotCount = Math.min(goal, MAX_DOT_COUNT);
   const filledCount = Math.floor((answeredCount / goal) * dotCount);
   return (
-    <Stack accessible aria-label={`${answeredCount} of ${goal} questions today${isMet ? ', goal met' : ''}`} gap="xs">
+    <Stack
+      accessible
+      aria-label={`${answeredCount} of ${goal} questions today${isMet ? ', goal met' : ''}`}
+      gap="xs"
+    >
       <Row gap="sm">
         <Text variant="labelMedium">
           {answeredCount}/{goal}
@@ -46,7 +50,11 @@ function GoalIndicator({ answeredCount }: { answeredCount: number }) {
       </Row>
       <Row style={{ gap: isNarrow ? 3 : 5 }}>
         {createRange(dotCount).map((index) =>
-          index < filledCount ? <Disc key={index} size={14} background="primary" /> : <Disc key={index} size={14} outline="borderStrong" />,
+          index < filledCount ? (
+            <Disc key={index} size={14} background="primary" />
+          ) : (
+            <Disc key={index} size={14} outline="borderStrong" />
+          ),
         )}
       </Row>
       <GoalHaptic isMet={isMet} />
@@ -59,7 +67,12 @@ export function HabitSummary({ answeredCount, streak }: { answeredCount: number;
     <Row wrap gap="sm" justify="space-between">
       <GoalIndicator answeredCount={answeredCount} />
       <Row accessible aria-label={`${streak} day streak`} gap="xs">
-        <Icon name="flame" size={26} color={streak > 0 ? 'groupStatement' : 'borderStrong'} fill={streak > 0 ? 'accent' : undefined} />
+        <Icon
+          name="flame"
+          size={26}
+          color={streak > 0 ? 'groupStatement' : 'borderStrong'}
+          fill={streak > 0 ? 'accent' : undefined}
+        />
         <Text variant="titleLarge">{streak}</Text>
         <Caption>{'day\nstreak'}</Caption>
       </Row>

@@ -1,3 +1,9 @@
+import { ActionBar, isFirstDay } from './action-bar';
+import { DailyQuestionCard } from './daily-question-card';
+import { HabitSummary } from './habit-summary';
+import { SectionsCard } from './sections-card';
+import { TimedModesCard } from './timed-modes-card';
+import { UnfinishedSessions } from './unfinished-sessions';
 import { QueryStatus } from '../../common/query-status';
 import { useAppNavigation } from '../../common/routes';
 import { Screen } from '../../common/screen';
@@ -19,12 +25,6 @@ import { Heading } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { ICON_BUTTON_INSET } from '../../ui/top-bar';
-import { ActionBar, isFirstDay } from './action-bar';
-import { DailyQuestionCard } from './daily-question-card';
-import { HabitSummary } from './habit-summary';
-import { SectionsCard } from './sections-card';
-import { TimedModesCard } from './timed-modes-card';
-import { UnfinishedSessions } from './unfinished-sessions';
 
 function getGreeting(hour: number): string {
   if (hour < 12) return 'Good morning';
@@ -41,7 +41,11 @@ function HomeHeader({ title }: { title: string }) {
           {title}
         </Heading>
         <IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />
-        <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        <IconButton
+          icon="settings"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </Row>
     </Content>
   );
@@ -50,11 +54,22 @@ function HomeHeader({ title }: { title: string }) {
 function DailyQuestions({ cards, hour }: { cards: DailyCard[]; hour: number }) {
   const { openSession } = useSessionLauncher();
   const card = cards.find(({ slot }) => slot === getOpenSlot(hour));
-  const isMorningWaiting = cards.some((other) => other !== card && other.slot === 'am' && other.isCorrect === null);
+  const isMorningWaiting = cards.some(
+    (other) => other !== card && other.slot === 'am' && other.isCorrect === null,
+  );
   return (
     <Stack>
-      {card && <DailyQuestionCard card={card} onPress={() => openSession(openDailySession(card.slot))} />}
-      {isMorningWaiting && <ListRow icon="sunrise" title="This morning’s question" value="Answer" onPress={() => openSession(openDailySession('am'))} />}
+      {card && (
+        <DailyQuestionCard card={card} onPress={() => openSession(openDailySession(card.slot))} />
+      )}
+      {isMorningWaiting && (
+        <ListRow
+          icon="sunrise"
+          title="This morning’s question"
+          value="Answer"
+          onPress={() => openSession(openDailySession('am'))}
+        />
+      )}
     </Stack>
   );
 }
@@ -66,14 +81,28 @@ function Destinations({ overview }: { overview: HomeOverview }) {
   const noMistakes = isNew ? 'No mistakes yet' : 'No mistakes';
   return (
     <Stack>
-      <ListRow icon="rotate-ccw" title="Review" detail={mistakeCount > 0 ? formatCount(mistakeCount, 'mistake') : noMistakes} onPress={() => navigation.navigate('Review')} />
+      <ListRow
+        icon="rotate-ccw"
+        title="Review"
+        detail={mistakeCount > 0 ? formatCount(mistakeCount, 'mistake') : noMistakes}
+        onPress={() => navigation.navigate('Review')}
+      />
       <Divider />
-      <ListRow icon="layers" title="Flashcards" detail={dueCardCount > 0 ? `${dueCardCount} due` : `${DECK_IDS.length} decks`} onPress={() => navigation.navigate('Decks')} />
+      <ListRow
+        icon="layers"
+        title="Flashcards"
+        detail={dueCardCount > 0 ? `${dueCardCount} due` : `${DECK_IDS.length} decks`}
+        onPress={() => navigation.navigate('Decks')}
+      />
       <Divider />
       <ListRow
         icon="chart-no-axes-column"
         title="Progress"
-        detail={isNew ? `${BADGE_IDS.length} badges to earn` : `${getAccuracy(sumAccuracyCounts(sections))}% correct`}
+        detail={
+          isNew
+            ? `${BADGE_IDS.length} badges to earn`
+            : `${getAccuracy(sumAccuracyCounts(sections))}% correct`
+        }
         onPress={() => navigation.navigate('Progress')}
       />
       {unfinishedSessions.length > 0 && <UnfinishedSessions sessions={unfinishedSessions} />}
@@ -96,7 +125,10 @@ export function HomeScreen() {
     );
   }
   return (
-    <Screen header={<HomeHeader title={isFirstDay(overview) ? 'Welcome' : getGreeting(hour)} />} footer={<ActionBar overview={overview} />}>
+    <Screen
+      header={<HomeHeader title={isFirstDay(overview) ? 'Welcome' : getGreeting(hour)} />}
+      footer={<ActionBar overview={overview} />}
+    >
       <Content gap="md">
         <HabitSummary answeredCount={overview.answeredTodayCount} streak={overview.streak} />
         <DailyQuestions cards={cards} hour={hour} />

@@ -1,5 +1,10 @@
 import { useAppNavigation } from '../../common/routes';
-import { findWeakestSection, getAccuracy, WEAKEST_MIN_ATTEMPT_COUNT, type SectionProgress } from '../../domain/accuracy';
+import {
+  findWeakestSection,
+  getAccuracy,
+  WEAKEST_MIN_ATTEMPT_COUNT,
+  type SectionProgress,
+} from '../../domain/accuracy';
 import { Artwork } from '../../ui/artwork';
 import { LinkButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -20,14 +25,18 @@ function WeakestSection({ section }: { section: SectionProgress | undefined }) {
             {section.title} · {getAccuracy(section)}% correct
           </Text>
         ) : (
-          <Text variant="caption">Answer {WEAKEST_MIN_ATTEMPT_COUNT} questions in a section to see this.</Text>
+          <Text variant="caption">
+            Answer {WEAKEST_MIN_ATTEMPT_COUNT} questions in a section to see this.
+          </Text>
         )}
       </Stack>
       {section && (
         <LinkButton
           label="Practise"
           aria-label={`Practise ${section.title}`}
-          onPress={() => navigation.navigate('SectionDetail', { sectionId: section.id, opensPractice: true })}
+          onPress={() =>
+            navigation.navigate('SectionDetail', { sectionId: section.id, opensPractice: true })
+          }
         />
       )}
     </Row>
@@ -40,7 +49,10 @@ export function SectionsCard({ sections }: { sections: SectionProgress[] }) {
   return (
     <Card>
       <Touchable aria-label="Sections" onPress={() => navigation.navigate('SectionList')}>
-        <Row gap="md" style={{ paddingRight: SPACING.md, paddingLeft: isLargeText ? SPACING.lg : 0 }}>
+        <Row
+          gap="md"
+          style={{ paddingRight: SPACING.md, paddingLeft: isLargeText ? SPACING.lg : 0 }}
+        >
           {!isLargeText && <Artwork name="group-mosaic" width={84} />}
           <Stack fill paddingVertical="sm">
             <Text variant="titleMedium">Sections</Text>

@@ -14,7 +14,9 @@ const MODES: TimedMode[] = ['mock', 'exam', 'challenge'];
 
 function describeMode(mode: TimedMode): string {
   const { questionCount, timeLimitMs } = TIMED_MODE_RULES[mode];
-  return mode === 'challenge' ? `${questionCount} rounds` : `${questionCount} Qs · ${formatDuration(timeLimitMs)}`;
+  return mode === 'challenge'
+    ? `${questionCount} rounds`
+    : `${questionCount} Qs · ${formatDuration(timeLimitMs)}`;
 }
 
 export function TimedModesCard() {
@@ -23,7 +25,10 @@ export function TimedModesCard() {
   const separator = isLargeText ? (
     <Divider />
   ) : (
-    <Stack background="border" style={{ width: BORDER_WIDTH.default, marginVertical: SPACING.md }} />
+    <Stack
+      background="border"
+      style={{ width: BORDER_WIDTH.default, marginVertical: SPACING.md }}
+    />
   );
   return (
     <Card style={{ flexDirection: isLargeText ? 'column' : 'row' }}>
@@ -35,7 +40,12 @@ export function TimedModesCard() {
             onPress={() => navigation.navigate('TimedIntro', { mode })}
             style={isLargeText ? { paddingHorizontal: SPACING.lg } : { flex: 1 }}
           >
-            <Stack align="center" gap={isLargeText ? 'lg' : 'xs'} paddingVertical="md" style={isLargeText && { flexDirection: 'row' }}>
+            <Stack
+              align="center"
+              gap={isLargeText ? 'lg' : 'xs'}
+              paddingVertical="md"
+              style={isLargeText && { flexDirection: 'row' }}
+            >
               <Artwork name={`mode-${mode}`} width={42} />
               <Stack align={isLargeText ? 'flex-start' : 'center'} style={{ flexShrink: 1 }}>
                 <Text variant="labelLarge">{MODE_TITLES[mode]}</Text>

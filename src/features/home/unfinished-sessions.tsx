@@ -18,7 +18,9 @@ export function describeProgress({ answeredCount, questionCount }: UnfinishedSes
 
 function SessionRow({ session, onResume }: { session: UnfinishedSession; onResume: () => void }) {
   const dispatch = useAppDispatch();
-  const section = useAppSelector(({ sections }) => sections.find(({ id }) => id === session.sectionId));
+  const section = useAppSelector(({ sections }) =>
+    sections.find(({ id }) => id === session.sectionId),
+  );
   const title = [MODE_TITLES[session.mode], section?.title].filter(Boolean).join(' · ');
   return (
     <Row gap="sm">
@@ -31,7 +33,13 @@ function SessionRow({ session, onResume }: { session: UnfinishedSession; onResum
       <LinkButton label="Resume" aria-label={`Resume ${title}`} onPress={onResume} />
       {/* Discarding a test loses its answers, so that is offered only with the test's own warning. */}
       {!isTestMode(session.mode) && (
-        <IconButton icon="trash-2" color="textSecondary" size={20} label={`Discard ${title}`} onPress={() => void dispatch(discardSession(session.id))} />
+        <IconButton
+          icon="trash-2"
+          color="textSecondary"
+          size={20}
+          label={`Discard ${title}`}
+          onPress={() => void dispatch(discardSession(session.id))}
+        />
       )}
     </Row>
   );
@@ -48,7 +56,12 @@ export function UnfinishedSessions({ sessions }: { sessions: UnfinishedSession[]
   return (
     <>
       <Divider />
-      <ListRow icon="history" title="Unfinished" detail={`${sessions.length} to resume`} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="history"
+        title="Unfinished"
+        detail={`${sessions.length} to resume`}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <BottomSheet onClose={() => setIsOpen(false)}>
           <Stack>

@@ -11,7 +11,13 @@ const GOAL_DESCRIPTIONS = {
   30: { title: 'Exam soon', minutes: 35 },
 };
 
-export function GoalPicker({ value, onChange }: { value: number; onChange: (goal: number) => void }) {
+export function GoalPicker({
+  value,
+  onChange,
+}: {
+  value: number;
+  onChange: (goal: number) => void;
+}) {
   const { isLargeText } = useTheme();
   return (
     <Content>
@@ -20,7 +26,11 @@ export function GoalPicker({ value, onChange }: { value: number; onChange: (goal
           const { title, minutes } = GOAL_DESCRIPTIONS[goal];
           return (
             <Stack key={goal} style={{ flexGrow: 1, flexBasis: isLargeText ? '100%' : '40%' }}>
-              <ChoiceCard label={`${goal} questions a day, ${title}`} isSelected={goal === value} onPress={() => onChange(goal)}>
+              <ChoiceCard
+                label={`${goal} questions a day, ${title}`}
+                isSelected={goal === value}
+                onPress={() => onChange(goal)}
+              >
                 <Row justify="space-between" align="flex-start">
                   <Text variant="displayMedium">{goal}</Text>
                   <RadioMark isSelected={goal === value} />

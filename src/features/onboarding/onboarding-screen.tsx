@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { GoalPicker } from './goal-picker';
 import { ReminderTimes } from '../../common/reminder-times';
 import { Screen } from '../../common/screen';
 import { sumBy } from '../../domain/collections';
@@ -14,9 +15,16 @@ import { formatNumber } from '../../ui/format';
 import { Card, Content, Row, Stack } from '../../ui/layout';
 import { Caption, Heading, Text } from '../../ui/text';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/tokens';
-import { GoalPicker } from './goal-picker';
 
-function Introduction({ artwork, title, message }: { artwork: ArtworkName; title: string; message: string }) {
+function Introduction({
+  artwork,
+  title,
+  message,
+}: {
+  artwork: ArtworkName;
+  title: string;
+  message: string;
+}) {
   return (
     <>
       <Stack style={{ width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' }}>
@@ -34,7 +42,9 @@ export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<1 | 2>(1);
   const [dailyGoal, setDailyGoal] = useState(DEFAULT_SETTINGS.dailyGoal);
-  const questionCount = useAppSelector(({ sections }) => sumBy(sections, (section) => section.questionCount));
+  const questionCount = useAppSelector(({ sections }) =>
+    sumBy(sections, (section) => section.questionCount),
+  );
 
   useEffect(() => {
     if (step === 1 || Platform.OS !== 'android') return;
@@ -59,7 +69,15 @@ export function OnboardingScreen() {
 
   if (step === 1) {
     return (
-      <Screen key="goal" header={header} footer={<Footer><Button label="Continue" onPress={() => setStep(2)} /></Footer>}>
+      <Screen
+        key="goal"
+        header={header}
+        footer={
+          <Footer>
+            <Button label="Continue" onPress={() => setStep(2)} />
+          </Footer>
+        }
+      >
         <Introduction
           artwork="onboarding-goal"
           title={'Sharper reasoning,\na few questions a day'}
@@ -75,7 +93,11 @@ export function OnboardingScreen() {
       header={header}
       footer={
         <Footer>
-          <Button icon="bell" label="Turn on reminders" onPress={() => void dispatch(turnOnReminders()).then(() => finish(dailyGoal))} />
+          <Button
+            icon="bell"
+            label="Turn on reminders"
+            onPress={() => void dispatch(turnOnReminders()).then(() => finish(dailyGoal))}
+          />
           <Button variant="text" isCompact label="Not now" onPress={() => finish(dailyGoal)} />
         </Footer>
       }
@@ -89,7 +111,9 @@ export function OnboardingScreen() {
         <Card paddingVertical="sm" style={{ paddingHorizontal: SPACING.lg }}>
           <ReminderTimes />
         </Card>
-        <Caption>Your phone will ask for permission next. You can change these times in Settings.</Caption>
+        <Caption>
+          Your phone will ask for permission next. You can change these times in Settings.
+        </Caption>
       </Content>
     </Screen>
   );

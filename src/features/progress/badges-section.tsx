@@ -1,3 +1,4 @@
+import { ProgressSection } from './progress-section';
 import type { ProgressOverview } from '../../db/overviews';
 import { BADGE_IDS, BADGE_RULES, type BadgeId } from '../../domain/badges';
 import { Artwork } from '../../ui/artwork';
@@ -8,14 +9,19 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Caption, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
-import { ProgressSection } from './progress-section';
 
 function EarnedBadges({ badges }: { badges: ProgressOverview['earnedBadges'] }) {
   const { isLargeText, isNarrow } = useTheme();
   return (
     <Row wrap align="flex-start" background="surfaceEmphasis" radius="lg" padding="sm">
       {badges.map(({ id, unlockedOn }) => (
-        <Stack key={id} accessible align="center" paddingVertical="md" style={{ width: isLargeText ? '50%' : '33.3%' }}>
+        <Stack
+          key={id}
+          accessible
+          align="center"
+          paddingVertical="md"
+          style={{ width: isLargeText ? '50%' : '33.3%' }}
+        >
           <Stack style={{ paddingBottom: SPACING.sm }}>
             <Artwork name={`badge-${id}`} width={isNarrow ? 72 : 84} />
           </Stack>
@@ -34,12 +40,19 @@ function EarnedBadges({ badges }: { badges: ProgressOverview['earnedBadges'] }) 
 function LockedBadge({ id, value }: { id: BadgeId; value: number }) {
   const { scheme } = useTheme();
   const { title, target, metric } = BADGE_RULES[id];
-  const progress = metric === 'bestMockPercentage' ? `Best so far ${value}%` : `${formatNumber(value)} of ${formatNumber(target)}`;
+  const progress =
+    metric === 'bestMockPercentage'
+      ? `Best so far ${value}%`
+      : `${formatNumber(value)} of ${formatNumber(target)}`;
   return (
     <Row accessible aria-label={`${title}, locked, ${progress}`} gap="lg" paddingVertical="sm">
       <Stack>
         <Artwork name={`badge-${id}-locked-${scheme}`} width={60} />
-        <Disc size={20} background="textSecondary" style={{ position: 'absolute', right: -2, bottom: 0 }}>
+        <Disc
+          size={20}
+          background="textSecondary"
+          style={{ position: 'absolute', right: -2, bottom: 0 }}
+        >
           <Icon name="lock" color="background" size={11} />
         </Disc>
       </Stack>
@@ -54,11 +67,20 @@ function LockedBadge({ id, value }: { id: BadgeId; value: number }) {
   );
 }
 
-export function BadgesSection({ earnedBadges, lockedBadges }: Pick<ProgressOverview, 'earnedBadges' | 'lockedBadges'>) {
-  const getShare = ({ id, value }: { id: BadgeId; value: number }) => value / BADGE_RULES[id].target;
-  const nearestFirst = [...lockedBadges].sort((first, second) => getShare(second) - getShare(first));
+export function BadgesSection({
+  earnedBadges,
+  lockedBadges,
+}: Pick<ProgressOverview, 'earnedBadges' | 'lockedBadges'>) {
+  const getShare = ({ id, value }: { id: BadgeId; value: number }) =>
+    value / BADGE_RULES[id].target;
+  const nearestFirst = [...lockedBadges].sort(
+    (first, second) => getShare(second) - getShare(first),
+  );
   return (
-    <ProgressSection title="Badges" caption={`${earnedBadges.length} of ${BADGE_IDS.length} earned`}>
+    <ProgressSection
+      title="Badges"
+      caption={`${earnedBadges.length} of ${BADGE_IDS.length} earned`}
+    >
       {earnedBadges.length > 0 && <EarnedBadges badges={earnedBadges} />}
       {lockedBadges.length > 0 && (
         <Stack>

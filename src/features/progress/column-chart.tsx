@@ -1,10 +1,10 @@
 import Svg, { Line } from 'react-native-svg';
 
+import { Bars, type Bar } from './bars';
+import { useContentWidth } from './use-content-width';
 import { Row, Stack } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { Bars, type Bar } from './bars';
-import { useContentWidth } from './use-content-width';
 
 const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 32;
@@ -21,24 +21,60 @@ interface ColumnChartProps {
   xLabels: string[];
 }
 
-export function ColumnChart({ label, bars, barWidth, ticks, referenceValue, xLabels }: ColumnChartProps) {
+export function ColumnChart({
+  label,
+  bars,
+  barWidth,
+  ticks,
+  referenceValue,
+  xLabels,
+}: ColumnChartProps) {
   const { colors, fontScale } = useTheme();
   const scale = Math.min(fontScale, 2);
   const plotWidth = useContentWidth() - AXIS_WIDTH * scale;
   const maxValue = Math.max(...ticks);
   const getY = (value: number) => PLOT_HEIGHT * (1 - value / maxValue);
-  const getLine = (value: number) => ({ x1: 0, x2: plotWidth, y1: getY(value) + 1, y2: getY(value) + 1 });
+  const getLine = (value: number) => ({
+    x1: 0,
+    x2: plotWidth,
+    y1: getY(value) + 1,
+    y2: getY(value) + 1,
+  });
 
   return (
     <Stack accessible role="img" aria-label={label} gap="sm" paddingVertical="sm">
       <Stack>
         <Svg width={plotWidth} height={PLOT_HEIGHT + 2} style={{ position: 'absolute', top: -1 }}>
-          {ticks.map((tick) => tick !== referenceValue && <Line key={tick} {...getLine(tick)} stroke={colors.border} />)}
-          {referenceValue !== undefined && <Line {...getLine(referenceValue)} stroke={colors.textSecondary} strokeDasharray="3 3" />}
+          {ticks.map(
+            (tick) =>
+              tick !== referenceValue && (
+                <Line key={tick} {...getLine(tick)} stroke={colors.border} />
+              ),
+          )}
+          {referenceValue !== undefined && (
+            <Line
+              {...getLine(referenceValue)}
+              stroke={colors.textSecondary}
+              strokeDasharray="3 3"
+            />
+          )}
         </Svg>
-        <Bars bars={bars} maxValue={maxValue} width={plotWidth} height={PLOT_HEIGHT} barWidth={Math.min(barWidth, plotWidth / bars.length - 2)} />
+        <Bars
+          bars={bars}
+          maxValue={maxValue}
+          width={plotWidth}
+          height={PLOT_HEIGHT}
+          barWidth={Math.min(barWidth, plotWidth / bars.length - 2)}
+        />
         {ticks.map((tick) => (
-          <Stack key={tick} style={{ position: 'absolute', right: 0, top: getY(tick) - (AXIS_LABEL_HEIGHT * scale) / 2 }}>
+          <Stack
+            key={tick}
+            style={{
+              position: 'absolute',
+              right: 0,
+              top: getY(tick) - (AXIS_LABEL_HEIGHT * scale) / 2,
+            }}
+          >
             <Caption>{tick}</Caption>
           </Stack>
         ))}

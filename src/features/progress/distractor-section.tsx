@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ProgressSection } from './progress-section';
 import { useSessionLauncher } from '../../common/use-session-launcher';
 import { getPercentage } from '../../domain/accuracy';
 import type { DistractorStat } from '../../domain/coaching';
@@ -14,11 +15,14 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { ProgressSection } from './progress-section';
 
 const SHOWN_TYPE_COUNT = 5;
 
-function AdviceCard({ stat: { distractorType, chosenCount, offeredCount } }: { stat: DistractorStat }) {
+function AdviceCard({
+  stat: { distractorType, chosenCount, offeredCount },
+}: {
+  stat: DistractorStat;
+}) {
   const { launchSession } = useSessionLauncher();
   const { title, advice } = DISTRACTOR_LABELS[distractorType];
   return (
@@ -33,16 +37,30 @@ function AdviceCard({ stat: { distractorType, chosenCount, offeredCount } }: { s
         <RichText variant="readingLarge" text={advice} />
       </Stack>
       <Row>
-        <LinkButton label="Practise these" trailingIcon="arrow-right" onPress={() => launchSession({ kind: 'distractor', distractorType })} />
+        <LinkButton
+          label="Practise these"
+          trailingIcon="arrow-right"
+          onPress={() => launchSession({ kind: 'distractor', distractorType })}
+        />
       </Row>
     </Card>
   );
 }
 
-function StatRow({ stat: { distractorType, chosenCount, offeredCount }, onPress }: { stat: DistractorStat; onPress: () => void }) {
+function StatRow({
+  stat: { distractorType, chosenCount, offeredCount },
+  onPress,
+}: {
+  stat: DistractorStat;
+  onPress: () => void;
+}) {
   const { title } = DISTRACTOR_LABELS[distractorType];
   return (
-    <Touchable aria-label={`${title}, chosen ${chosenCount} of ${offeredCount} times`} aria-expanded={false} onPress={onPress}>
+    <Touchable
+      aria-label={`${title}, chosen ${chosenCount} of ${offeredCount} times`}
+      aria-expanded={false}
+      onPress={onPress}
+    >
       <Row gap="sm">
         <Text fill>{title}</Text>
         <Stack style={{ width: '30%' }}>
@@ -62,16 +80,24 @@ function StatRow({ stat: { distractorType, chosenCount, offeredCount }, onPress 
 export function DistractorSection({ stats }: { stats: DistractorStat[] }) {
   const [selectedType, setSelectedType] = useState<DistractorType>();
   const shownStats = stats.slice(0, SHOWN_TYPE_COUNT);
-  const openStat = shownStats.find(({ distractorType }) => distractorType === selectedType) ?? shownStats[0];
+  const openStat =
+    shownStats.find(({ distractorType }) => distractorType === selectedType) ?? shownStats[0];
   if (!openStat) return null;
   return (
-    <ProgressSection title="Traps you fall for" caption="How often you chose each trap when it was on offer, in your recent answers">
+    <ProgressSection
+      title="Traps you fall for"
+      caption="How often you chose each trap when it was on offer, in your recent answers"
+    >
       <Stack gap="xs">
         {shownStats.map((stat) =>
           stat === openStat ? (
             <AdviceCard key={stat.distractorType} stat={stat} />
           ) : (
-            <StatRow key={stat.distractorType} stat={stat} onPress={() => setSelectedType(stat.distractorType)} />
+            <StatRow
+              key={stat.distractorType}
+              stat={stat}
+              onPress={() => setSelectedType(stat.distractorType)}
+            />
           ),
         )}
       </Stack>

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PastSessionRow } from './past-session-row';
 import { QueryStatus } from '../../common/query-status';
 import { BackBar, Screen } from '../../common/screen';
 import { useListPastSessionsQuery } from '../../store/api';
 import { ChipGroup } from '../../ui/choice';
 import { EmptyState } from '../../ui/empty-state';
 import { Content } from '../../ui/layout';
-import { PastSessionRow } from './past-session-row';
 
 const PAGE_SIZE = 40;
 const FILTER_OPTIONS = [
@@ -27,14 +27,26 @@ export function HistoryScreen() {
         <FlatList
           data={sessions}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
-          onEndReached={() => sessions.length === request.limit && setRequest({ ...request, limit: request.limit + PAGE_SIZE })}
+          onEndReached={() =>
+            sessions.length === request.limit &&
+            setRequest({ ...request, limit: request.limit + PAGE_SIZE })
+          }
           ListHeaderComponent={
             <Content paddingVertical="sm">
-              <ChipGroup label="Kind of result" options={FILTER_OPTIONS} value={request.isTestsOnly} onChange={(isTestsOnly) => setRequest({ isTestsOnly, limit: PAGE_SIZE })} />
+              <ChipGroup
+                label="Kind of result"
+                options={FILTER_OPTIONS}
+                value={request.isTestsOnly}
+                onChange={(isTestsOnly) => setRequest({ isTestsOnly, limit: PAGE_SIZE })}
+              />
             </Content>
           }
           ListEmptyComponent={
-            <EmptyState artwork="empty-mistakes" title="No results yet" message={`Finish ${request.isTestsOnly ? 'a Mock Test or an Exam' : 'a set or a test'} and it appears here.`} />
+            <EmptyState
+              artwork="empty-mistakes"
+              title="No results yet"
+              message={`Finish ${request.isTestsOnly ? 'a Mock Test or an Exam' : 'a set or a test'} and it appears here.`}
+            />
           }
           renderItem={({ item }) => (
             <Content>

@@ -1,12 +1,12 @@
+import { ColumnChart } from './column-chart';
+import { PastSessionRow } from './past-session-row';
+import { ProgressSection } from './progress-section';
 import { useAppNavigation } from '../../common/routes';
 import type { PastSession } from '../../db/sessions';
 import { getPercentage } from '../../domain/accuracy';
 import { formatCount, formatDate } from '../../ui/format';
 import { Divider, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { ColumnChart } from './column-chart';
-import { PastSessionRow } from './past-session-row';
-import { ProgressSection } from './progress-section';
 
 const LISTED_TEST_COUNT = 3;
 
@@ -33,7 +33,10 @@ export function HistorySection({ tests }: { tests: PastSession[] }) {
       {latest && oldest && latest !== oldest && (
         <ColumnChart
           label={`Test scores, oldest first: ${oldestFirst.map((test) => `${getScorePercentage(test)}%`).join(', ')}`}
-          bars={oldestFirst.map((test) => ({ value: getScorePercentage(test), color: test === latest ? 'primary' : 'borderStrong' }))}
+          bars={oldestFirst.map((test) => ({
+            value: getScorePercentage(test),
+            color: test === latest ? 'primary' : 'borderStrong',
+          }))}
           barWidth={14}
           ticks={[0, 50, 100]}
           xLabels={[formatDate(oldest.startedDate), formatDate(latest.startedDate)]}
@@ -44,7 +47,12 @@ export function HistorySection({ tests }: { tests: PastSession[] }) {
           <PastSessionRow key={test.id} session={test} />
         ))}
         <Divider />
-        <ListRow icon="history" title="All results" detail="Tests and sets" onPress={() => navigation.navigate('History')} />
+        <ListRow
+          icon="history"
+          title="All results"
+          detail="Tests and sets"
+          onPress={() => navigation.navigate('History')}
+        />
       </Stack>
     </ProgressSection>
   );

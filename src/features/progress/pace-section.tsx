@@ -1,21 +1,25 @@
+import { ProgressSection } from './progress-section';
+import { RowChart } from './row-chart';
 import type { CoachingOverview } from '../../db/overviews';
 import { getSecondsPerQuestion } from '../../domain/session-modes';
 import { formatCount } from '../../ui/format';
 import { GROUP_STYLES } from '../../ui/group-styles';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { ProgressSection } from './progress-section';
-import { RowChart } from './row-chart';
 
 const MOCK_SECONDS = getSecondsPerQuestion('mock');
 const EXAM_SECONDS = getSecondsPerQuestion('exam');
 
 function comparePace(seconds: number, title: string, targetSeconds: number): string {
-  const relation = seconds <= targetSeconds ? 'Inside' : `${formatCount(seconds - targetSeconds, 'second')} over`;
+  const relation =
+    seconds <= targetSeconds ? 'Inside' : `${formatCount(seconds - targetSeconds, 'second')} over`;
   return `${relation} ${title} pace (${targetSeconds}).`;
 }
 
-export function PaceSection({ meanSeconds, groupPaces }: Pick<CoachingOverview, 'meanSeconds' | 'groupPaces'>) {
+export function PaceSection({
+  meanSeconds,
+  groupPaces,
+}: Pick<CoachingOverview, 'meanSeconds' | 'groupPaces'>) {
   if (meanSeconds === null) return null;
   return (
     <ProgressSection title="Pace" caption="Average seconds per question, in your recent answers">
@@ -30,7 +34,12 @@ export function PaceSection({ meanSeconds, groupPaces }: Pick<CoachingOverview, 
       <RowChart
         maxValue={Math.max(MOCK_SECONDS, ...groupPaces.map((pace) => pace.meanSeconds ?? 0))}
         reference={{ value: EXAM_SECONDS, label: 'Exam pace' }}
-        rows={groupPaces.map(({ group, meanSeconds: value }) => ({ label: GROUP_STYLES[group].title, value, valueText: `${value} s`, color: GROUP_STYLES[group].color }))}
+        rows={groupPaces.map(({ group, meanSeconds: value }) => ({
+          label: GROUP_STYLES[group].title,
+          value,
+          valueText: `${value} s`,
+          color: GROUP_STYLES[group].color,
+        }))}
       />
     </ProgressSection>
   );

@@ -15,15 +15,24 @@ import { Touchable } from '../../ui/touchable';
 export function PastSessionRow({ session }: { session: PastSession }) {
   const { openSession } = useSessionLauncher();
   const { id, mode, sectionId, startedDate, score, questionCount, timeUsedMs } = session;
-  const section = useAppSelector(({ sections }) => sections.find((candidate) => candidate.id === sectionId));
+  const section = useAppSelector(({ sections }) =>
+    sections.find((candidate) => candidate.id === sectionId),
+  );
   const title = [MODE_TITLES[mode], section?.title].filter(Boolean).join(' · ');
   const detail = `${formatDate(startedDate)} · ${formatDuration(timeUsedMs)}`;
   const percentage = `${getPercentage(score, questionCount)}%`;
   return (
-    <Touchable aria-label={`${title}, ${score} of ${questionCount}, ${percentage}, ${detail}`} onPress={() => openSession(resumeSession(id), 'Results')}>
+    <Touchable
+      aria-label={`${title}, ${score} of ${questionCount}, ${percentage}, ${detail}`}
+      onPress={() => openSession(resumeSession(id), 'Results')}
+    >
       <Divider />
       <Row gap="md" paddingVertical="md">
-        {isTimedMode(mode) ? <Artwork name={`mode-${mode}`} width={36} /> : <Tile name={section ? GROUP_STYLES[section.group].artwork : 'group-mosaic'} size={36} />}
+        {isTimedMode(mode) ? (
+          <Artwork name={`mode-${mode}`} width={36} />
+        ) : (
+          <Tile name={section ? GROUP_STYLES[section.group].artwork : 'group-mosaic'} size={36} />
+        )}
         <Stack fill>
           <Text variant="labelLarge">{title}</Text>
           <Caption>{detail}</Caption>

@@ -1,5 +1,12 @@
 import { useDeferredValue } from 'react';
 
+import { AccuracySection } from './accuracy-section';
+import { ActivitySection } from './activity-section';
+import { BadgesSection } from './badges-section';
+import { DistractorSection } from './distractor-section';
+import { HistorySection } from './history-section';
+import { PaceSection } from './pace-section';
+import { StreakCard } from './streak-card';
 import { QueryStatus } from '../../common/query-status';
 import { useAppNavigation } from '../../common/routes';
 import { BackBar, Screen } from '../../common/screen';
@@ -13,20 +20,16 @@ import { Footer } from '../../ui/footer';
 import { formatNumber } from '../../ui/format';
 import { Content, Divider, Stack } from '../../ui/layout';
 import { Statistics } from '../../ui/statistics';
-import { AccuracySection } from './accuracy-section';
-import { ActivitySection } from './activity-section';
-import { BadgesSection } from './badges-section';
-import { DistractorSection } from './distractor-section';
-import { HistorySection } from './history-section';
-import { PaceSection } from './pace-section';
-import { StreakCard } from './streak-card';
 
 function listTotals({ totals: { answerCount, timeMs }, sections }: ProgressOverview) {
   const hasAnswers = answerCount > 0;
   return [
     { value: formatNumber(answerCount), label: 'answered' },
     { value: hasAnswers ? `${getAccuracy(sumAccuracyCounts(sections))}%` : '–', label: 'correct' },
-    { value: hasAnswers ? `${Math.round(timeMs / answerCount / SECOND_MS)} sec` : '–', label: 'per question' },
+    {
+      value: hasAnswers ? `${Math.round(timeMs / answerCount / SECOND_MS)} sec` : '–',
+      label: 'per question',
+    },
   ];
 }
 
@@ -70,7 +73,10 @@ export function ProgressScreen() {
             <>
               <AccuracySection sections={deferredOverview.sections} />
               <Coaching today={today} />
-              <BadgesSection earnedBadges={deferredOverview.earnedBadges} lockedBadges={deferredOverview.lockedBadges} />
+              <BadgesSection
+                earnedBadges={deferredOverview.earnedBadges}
+                lockedBadges={deferredOverview.lockedBadges}
+              />
             </>
           )}
         </Content>

@@ -1,13 +1,13 @@
 import Svg, { Line } from 'react-native-svg';
 
+import { Bars } from './bars';
+import { useContentWidth } from './use-content-width';
 import type { ColorToken } from '../../ui/colors';
 import { Row, Stack } from '../../ui/layout';
 import { Highlight } from '../../ui/rich-text';
 import { Caption, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
-import { Bars } from './bars';
-import { useContentWidth } from './use-content-width';
 
 const BAR_THICKNESS = 8;
 const LABEL_WIDTH = 170;
@@ -35,10 +35,22 @@ function useRowLayout() {
   const { isLargeText, fontScale } = useTheme();
   const width = useContentWidth();
   if (!isLargeText && width >= MIN_INLINE_WIDTH && fontScale <= 1) {
-    return { isStacked: false, rowHeight: 30, barLeft: LABEL_WIDTH, barLength: width - LABEL_WIDTH - VALUE_WIDTH, barCentre: 15 };
+    return {
+      isStacked: false,
+      rowHeight: 30,
+      barLeft: LABEL_WIDTH,
+      barLength: width - LABEL_WIDTH - VALUE_WIDTH,
+      barCentre: 15,
+    };
   }
   const textHeight = LINE_HEIGHT * Math.min(fontScale, 1.5);
-  return { isStacked: true, rowHeight: textHeight + 24, barLeft: 0, barLength: width, barCentre: textHeight + 8 };
+  return {
+    isStacked: true,
+    rowHeight: textHeight + 24,
+    barLeft: 0,
+    barLength: width,
+    barCentre: textHeight + 8,
+  };
 }
 
 /** Horizontal bars, each with its label and value as text. */
@@ -47,7 +59,13 @@ export function RowChart({ rows, maxValue, reference }: RowChartProps) {
   const { isStacked, rowHeight, barLeft, barLength, barCentre } = useRowLayout();
   const height = rows.length * rowHeight;
   const referenceX = barLeft + (barLength * (reference?.value ?? 0)) / maxValue;
-  const trackStyle = { position: 'absolute', left: barLeft, width: barLength, height: BAR_THICKNESS, top: barCentre - BAR_THICKNESS / 2 } as const;
+  const trackStyle = {
+    position: 'absolute',
+    left: barLeft,
+    width: barLength,
+    height: BAR_THICKNESS,
+    top: barCentre - BAR_THICKNESS / 2,
+  } as const;
   // The library draws columns, so the plot is turned a quarter about its centre.
   const turnedPlotStyle = {
     position: 'absolute',
@@ -66,24 +84,47 @@ export function RowChart({ rows, maxValue, reference }: RowChartProps) {
       )}
       <Stack>
         {rows.map(({ label, value, valueText, isHighlighted }) => (
-          <Row key={label} accessible aria-label={`${label}, ${value === null ? 'not started' : valueText}`} gap="sm" align={isStacked ? 'flex-start' : 'center'} style={{ height: rowHeight }}>
+          <Row
+            key={label}
+            accessible
+            aria-label={`${label}, ${value === null ? 'not started' : valueText}`}
+            gap="sm"
+            align={isStacked ? 'flex-start' : 'center'}
+            style={{ height: rowHeight }}
+          >
             <Text fill variant="chartLabel" numberOfLines={1}>
               {isHighlighted ? <Highlight font="sansBold">{label}</Highlight> : label}
             </Text>
             {value !== null && <Stack background="surfaceMuted" radius="full" style={trackStyle} />}
             <Stack style={{ paddingLeft: SPACING.xs }}>
-              <Text variant={value === null ? 'chartLabel' : 'labelSmall'} color={value === null ? 'textSecondary' : 'textPrimary'}>
+              <Text
+                variant={value === null ? 'chartLabel' : 'labelSmall'}
+                color={value === null ? 'textSecondary' : 'textPrimary'}
+              >
                 {value === null ? 'Not started' : valueText}
               </Text>
             </Stack>
           </Row>
         ))}
         <Stack style={turnedPlotStyle}>
-          <Bars bars={rows.map(({ value, color }) => ({ value: value ?? 0, color }))} maxValue={maxValue} width={height} height={barLength} barWidth={BAR_THICKNESS} />
+          <Bars
+            bars={rows.map(({ value, color }) => ({ value: value ?? 0, color }))}
+            maxValue={maxValue}
+            width={height}
+            height={barLength}
+            barWidth={BAR_THICKNESS}
+          />
         </Stack>
         {reference && (
           <Svg width={2} height={height} style={{ position: 'absolute', left: referenceX - 1 }}>
-            <Line x1={1} x2={1} y1={0} y2={height} stroke={colors.textPrimary} strokeDasharray="3 3" />
+            <Line
+              x1={1}
+              x2={1}
+              y1={0}
+              y2={height}
+              stroke={colors.textPrimary}
+              strokeDasharray="3 3"
+            />
           </Svg>
         )}
       </Stack>

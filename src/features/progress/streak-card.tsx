@@ -7,7 +7,11 @@ import { useTheme } from '../../ui/theme';
 
 const WEEK_LENGTH = 7;
 
-export function StreakCard({ overview: { streak, bestStreak, days } }: { overview: ProgressOverview }) {
+export function StreakCard({
+  overview: { streak, bestStreak, days },
+}: {
+  overview: ProgressOverview;
+}) {
   const { isNarrow, isLargeText } = useTheme();
   const best = `Best streak: ${formatCount(bestStreak, 'day')}`;
   return (
@@ -30,8 +34,18 @@ export function StreakCard({ overview: { streak, bestStreak, days } }: { overvie
           const weekday = formatDate(date, 'weekday');
           const isActive = answeredCount > 0;
           return (
-            <Stack key={date} accessible aria-label={`${weekday}, ${formatCount(answeredCount, 'answer')}`} align="center" gap="xs">
-              <Disc size={isNarrow ? 28 : 32} outline="onAccent" background={isActive ? 'onAccent' : undefined}>
+            <Stack
+              key={date}
+              accessible
+              aria-label={`${weekday}, ${formatCount(answeredCount, 'answer')}`}
+              align="center"
+              gap="xs"
+            >
+              <Disc
+                size={isNarrow ? 28 : 32}
+                outline="onAccent"
+                background={isActive ? 'onAccent' : undefined}
+              >
                 {isActive && <Icon name="check" color="accent" size={16} />}
               </Disc>
               <Text variant="labelSmall" color="onAccent">

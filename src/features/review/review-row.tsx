@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { SectionLabel, useSection } from '../../common/section-label';
@@ -20,13 +21,23 @@ interface ReviewRowProps {
   onRemove: () => void;
 }
 
-export function ReviewRow({ entry: { sectionId, preview, wrongCount }, onOpen, onRemove }: ReviewRowProps) {
+export function ReviewRow({
+  entry: { sectionId, preview, wrongCount },
+  onOpen,
+  onRemove,
+}: ReviewRowProps) {
   const { colors } = useTheme();
   const { title } = useSection(sectionId);
   const detail = wrongCount === null ? undefined : describeWrongCount(wrongCount);
+  // A press that is part of a swipe, or that closes the row, must not open or remove it.
+  const isSwiped = useRef(false);
   const renderRemoveAction = () => (
     // A screen reader uses the row's own Remove action instead.
-    <Touchable aria-hidden onPress={onRemove} style={{ width: REMOVE_ACTION_WIDTH, backgroundColor: colors.error }}>
+    <Touchable
+      aria-hidden
+      onPress={onRemove}
+      style={{ width: REMOVE_ACTION_WIDTH, backgroundColor: colors.error }}
+    >
       <Stack align="center" gap="xs">
         <Icon name="trash-2" color="onStatus" />
         <Text variant="labelSmall" color="onStatus">
@@ -38,14 +49,26 @@ export function ReviewRow({ entry: { sectionId, preview, wrongCount }, onOpen, o
 
   return (
     <>
-      <Swipeable overshootRight={false} rightThreshold={REMOVE_ACTION_WIDTH / 2} renderRightActions={renderRemoveAction}>
+      <Swipeable
+        onSwipeableOpenStartDrag={() => {
+          isSwiped.current = true;
+        }}
+        onSwipeableClose={() => {
+          isSwiped.current = false;
+        }}
+        overshootRight={false}
+        rightThreshold={REMOVE_ACTION_WIDTH / 2}
+        renderRightActions={renderRemoveAction}
+      >
         <Stack background="background">
           <Touchable
             aria-label={[title, detail, preview].filter(Boolean).join(', ')}
             accessibilityActions={[{ name: 'remove', label: 'Remove' }]}
-            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && onRemove()}
-            onPress={onOpen}
-            onLongPress={onRemove}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'remove' && onRemove()
+            }
+            onPress={() => isSwiped.current || onOpen()}
+            onLongPress={() => isSwiped.current || onRemove()}
           >
             <Content gap="sm" paddingVertical="md">
               <SectionLabel isSpread sectionId={sectionId} detail={detail} />

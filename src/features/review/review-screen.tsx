@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 
+import { ReviewRow } from './review-row';
+import { ReviewTabs } from './review-tabs';
+import { SectionFilter } from './section-filter';
 import { QueryStatus } from '../../common/query-status';
 import { useAppNavigation } from '../../common/routes';
 import { BackBar, Screen } from '../../common/screen';
@@ -16,9 +19,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { Footer } from '../../ui/footer';
 import { Content, Divider, Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
-import { ReviewRow } from './review-row';
-import { ReviewTabs } from './review-tabs';
-import { SectionFilter } from './section-filter';
 
 const PAGE_SIZE = 40;
 
@@ -51,7 +51,11 @@ function EmptyFooter({ kind }: { kind: ReviewListKind }) {
 export function ReviewScreen() {
   const dispatch = useAppDispatch();
   const { launchSession } = useSessionLauncher();
-  const [request, setRequest] = useState({ kind: 'mistakes' as ReviewListKind, sectionId: null as string | null, limit: PAGE_SIZE });
+  const [request, setRequest] = useState({
+    kind: 'mistakes' as ReviewListKind,
+    sectionId: null as string | null,
+    limit: PAGE_SIZE,
+  });
   const query = useGetReviewOverviewQuery(request);
   const topBar = <BackBar title="Review" />;
   if (!query.data || query.isError) {
@@ -63,11 +67,18 @@ export function ReviewScreen() {
   }
 
   const { kind, sectionId, counts, entries } = query.data;
-  const totals = { mistakes: sumBy(counts.mistakes, ({ count }) => count), bookmarks: sumBy(counts.bookmarks, ({ count }) => count) };
+  const totals = {
+    mistakes: sumBy(counts.mistakes, ({ count }) => count),
+    bookmarks: sumBy(counts.bookmarks, ({ count }) => count),
+  };
   const header = (
     <>
       {topBar}
-      <ReviewTabs selectedKind={request.kind} totals={totals} onSelect={(selected) => setRequest({ kind: selected, sectionId: null, limit: PAGE_SIZE })} />
+      <ReviewTabs
+        selectedKind={request.kind}
+        totals={totals}
+        onSelect={(selected) => setRequest({ kind: selected, sectionId: null, limit: PAGE_SIZE })}
+      />
     </>
   );
   if (entries.length === 0) {
@@ -81,15 +92,23 @@ export function ReviewScreen() {
   }
 
   const questionIds = entries.map(({ questionId }) => questionId);
-  const setSize = entries.length > REVIEW_QUESTION_LIMIT ? `${REVIEW_QUESTION_LIMIT} at a time` : entries.length;
+  const setSize =
+    entries.length > REVIEW_QUESTION_LIMIT ? `${REVIEW_QUESTION_LIMIT} at a time` : entries.length;
   return (
     <Screen
       scrolls={false}
       header={header}
       footer={
         <Footer>
-          {kind === 'mistakes' && <Caption align="center">Answer one correctly and it leaves this list.</Caption>}
-          <Button label={`Practice all · ${setSize}`} onPress={() => launchSession({ kind: 'review', questionIds, questionLimit: REVIEW_QUESTION_LIMIT })} />
+          {kind === 'mistakes' && (
+            <Caption align="center">Answer one correctly and it leaves this list.</Caption>
+          )}
+          <Button
+            label={`Practice all · ${setSize}`}
+            onPress={() =>
+              launchSession({ kind: 'review', questionIds, questionLimit: REVIEW_QUESTION_LIMIT })
+            }
+          />
         </Footer>
       }
     >
@@ -99,12 +118,19 @@ export function ReviewScreen() {
         keyExtractor={({ questionId }) => questionId}
         initialNumToRender={6}
         windowSize={5}
-        onEndReached={() => entries.length === request.limit && setRequest({ ...request, limit: request.limit + PAGE_SIZE })}
+        onEndReached={() =>
+          entries.length === request.limit &&
+          setRequest({ ...request, limit: request.limit + PAGE_SIZE })
+        }
         ListHeaderComponent={
           <>
             <Content paddingVertical="sm">
               <Row wrap gap="sm" justify="space-between">
-                <SectionFilter counts={counts[kind]} sectionId={sectionId} onChange={(id) => setRequest({ kind, sectionId: id, limit: PAGE_SIZE })} />
+                <SectionFilter
+                  counts={counts[kind]}
+                  sectionId={sectionId}
+                  onChange={(id) => setRequest({ kind, sectionId: id, limit: PAGE_SIZE })}
+                />
                 <Caption>Swipe left to remove</Caption>
               </Row>
             </Content>

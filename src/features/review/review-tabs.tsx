@@ -27,8 +27,19 @@ export function ReviewTabs({ selectedKind, totals, onSelect }: ReviewTabsProps) 
             ? { borderBottomWidth: 3, borderColor: colors.primary }
             : { borderBottomWidth: 1, borderColor: colors.border, paddingBottom: 2 };
           return (
-            <Touchable key={kind} role="tab" aria-label={label} aria-selected={isSelected} onPress={() => onSelect(kind)} style={[{ flex: 1 }, underline]}>
-              <Text variant="button" align="center" color={isSelected ? 'textPrimary' : 'textSecondary'}>
+            <Touchable
+              key={kind}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => onSelect(kind)}
+              style={[{ flex: 1 }, underline]}
+            >
+              <Text
+                variant="button"
+                align="center"
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+              >
                 {label}
               </Text>
             </Touchable>

@@ -24,7 +24,12 @@ export function SectionFilter({ counts, sectionId, onChange }: SectionFilterProp
   const [isOpen, setIsOpen] = useState(false);
   const sections = useAppSelector((state) => state.sections);
   const options = [
-    { id: null, title: 'All sections', artwork: 'group-mosaic' as const, count: sumBy(counts, ({ count }) => count) },
+    {
+      id: null,
+      title: 'All sections',
+      artwork: 'group-mosaic' as const,
+      count: sumBy(counts, ({ count }) => count),
+    },
     ...sections
       .flatMap(({ id, title, group }) => {
         const count = counts.find((entry) => entry.sectionId === id)?.count;
@@ -39,7 +44,11 @@ export function SectionFilter({ counts, sectionId, onChange }: SectionFilterProp
 
   return (
     <>
-      <Chip hasMenu label={options.find(({ id }) => id === sectionId)?.title ?? ''} onPress={() => setIsOpen(true)} />
+      <Chip
+        hasMenu
+        label={options.find(({ id }) => id === sectionId)?.title ?? ''}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <BottomSheet onClose={() => setIsOpen(false)}>
           <Heading>Filter by section</Heading>
@@ -47,7 +56,13 @@ export function SectionFilter({ counts, sectionId, onChange }: SectionFilterProp
             {options.map(({ id, title, artwork, count }, index) => (
               <Stack key={title}>
                 {index > 0 && <Divider />}
-                <ChoiceRow label={title} detail={String(count)} leading={<Tile name={artwork} size={28} />} isSelected={id === sectionId} onPress={() => select(id)} />
+                <ChoiceRow
+                  label={title}
+                  detail={String(count)}
+                  leading={<Tile name={artwork} size={28} />}
+                  isSelected={id === sectionId}
+                  onPress={() => select(id)}
+                />
               </Stack>
             ))}
           </Stack>

@@ -8,14 +8,24 @@ import { BORDER_WIDTH, FONTS, MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 
 const MAX_INPUT_LENGTH = 80;
 
-export function SearchField({ value, onChange }: { value: string; onChange: (value: string) => void }) {
+export function SearchField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (value: string) => void;
+}) {
   const { colors, scheme } = useTheme();
   return (
     <Row
       gap="sm"
       radius="full"
       background="surface"
-      style={{ paddingLeft: SPACING.lg, borderWidth: BORDER_WIDTH.control, borderColor: colors.borderStrong }}
+      style={{
+        paddingLeft: SPACING.lg,
+        borderWidth: BORDER_WIDTH.control,
+        borderColor: colors.borderStrong,
+      }}
     >
       <Icon name="search" color="textSecondary" size={20} />
       <TextInput
@@ -32,9 +42,26 @@ export function SearchField({ value, onChange }: { value: string; onChange: (val
         maxFontSizeMultiplier={1.5}
         value={value}
         onChangeText={onChange}
-        style={{ flex: 1, minWidth: 0, minHeight: MIN_TARGET_SIZE, color: colors.textPrimary, fontFamily: FONTS.sans, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' }}
+        style={{
+          flex: 1,
+          minWidth: 0,
+          minHeight: MIN_TARGET_SIZE,
+          color: colors.textPrimary,
+          fontFamily: FONTS.sans,
+          fontSize: 16,
+          outlineWidth: 0,
+          outlineStyle: 'solid',
+        }}
       />
-      {value !== '' && <IconButton icon="x" label="Clear search" color="textSecondary" size={20} onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton
+          icon="x"
+          label="Clear search"
+          color="textSecondary"
+          size={20}
+          onPress={() => onChange('')}
+        />
+      )}
     </Row>
   );
 }

@@ -5,10 +5,21 @@ import { Highlight } from '../../ui/rich-text';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
-export function SearchResultRow({ result, onPress }: { result: SearchResult; onPress: () => void }) {
+export function SearchResultRow({
+  result,
+  onPress,
+}: {
+  result: SearchResult;
+  onPress: () => void;
+}) {
   const { kind, sectionId, title, snippet } = result;
   const kindTitle = kind === 'passage' ? 'Passage' : 'Question';
-  const label = [kindTitle, useSection(sectionId).title, title, snippet.before + snippet.match + snippet.after];
+  const label = [
+    kindTitle,
+    useSection(sectionId).title,
+    title,
+    snippet.before + snippet.match + snippet.after,
+  ];
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress}>
       <Divider />

@@ -4,6 +4,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SearchField } from './search-field';
+import { SearchResultRow } from './search-result-row';
 import { QueryStatus } from '../../common/query-status';
 import { useAppNavigation } from '../../common/routes';
 import { BackBar, Screen } from '../../common/screen';
@@ -19,11 +21,9 @@ import { Content, Row, Stack } from '../../ui/layout';
 import { Caption, Heading } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { TopBarInset } from '../../ui/top-bar';
-import { SearchField } from './search-field';
-import { SearchResultRow } from './search-result-row';
 
 const PAGE_SIZE = 30;
-const SUGGESTIONS = ['assumption', 'weakens', 'main idea', 'tone', 'monsoon', 'conclusion'];
+const SUGGESTIONS = ['assumption', 'weakens', 'paragraph', 'tone', 'monsoon', 'conclusion'];
 
 function Message({ children }: { children: ReactNode }) {
   return (
@@ -55,9 +55,17 @@ function NoMatches({ query }: { query: string }) {
   const navigation = useAppNavigation();
   return (
     <Message>
-      <EmptyState artwork="empty-search" title="No matches." message={`Nothing contains “${query}”. Check the spelling or try a shorter word.`} />
+      <EmptyState
+        artwork="empty-search"
+        title="No matches."
+        message={`Nothing contains “${query}”. Check the spelling or try a shorter word.`}
+      />
       <Content paddingVertical="sm">
-        <Button variant="secondary" label="Browse sections" onPress={() => navigation.navigate('SectionList')} />
+        <Button
+          variant="secondary"
+          label="Browse sections"
+          onPress={() => navigation.navigate('SectionList')}
+        />
       </Content>
     </Message>
   );
@@ -65,17 +73,29 @@ function NoMatches({ query }: { query: string }) {
 
 type Page = Omit<SearchRequest, 'query'>;
 
-function Results({ response: { query, counts, results }, page, onPageChange }: { response: SearchResponse; page: Page; onPageChange: (page: Page) => void }) {
+function Results({
+  response: { query, counts, results },
+  page,
+  onPageChange,
+}: {
+  response: SearchResponse;
+  page: Page;
+  onPageChange: (page: Page) => void;
+}) {
   const { launchSession } = useSessionLauncher();
   const insets = useSafeAreaInsets();
   const kindOptions = [
     { value: 'all' as const, title: 'All', count: counts.question + counts.passage },
     { value: 'question' as const, title: 'Questions', count: counts.question },
     { value: 'passage' as const, title: 'Passages', count: counts.passage },
-  ].flatMap(({ value, title, count }) => (count > 0 ? { value, label: `${title} ${formatNumber(count)}` } : []));
+  ].flatMap(({ value, title, count }) =>
+    count > 0 ? { value, label: `${title} ${formatNumber(count)}` } : [],
+  );
   const openResult = ({ id, kind }: SearchResult) => {
     Keyboard.dismiss();
-    launchSession(kind === 'passage' ? { kind, passageId: id } : { kind: 'single', questionId: id });
+    launchSession(
+      kind === 'passage' ? { kind, passageId: id } : { kind: 'single', questionId: id },
+    );
   };
   const listRef = useScrollReset(`${query}/${page.kind}`);
 
@@ -89,10 +109,17 @@ function Results({ response: { query, counts, results }, page, onPageChange }: {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom }}
-      onEndReached={() => results.length === page.limit && onPageChange({ ...page, limit: page.limit + PAGE_SIZE })}
+      onEndReached={() =>
+        results.length === page.limit && onPageChange({ ...page, limit: page.limit + PAGE_SIZE })
+      }
       ListHeaderComponent={
         <Content style={{ paddingBottom: SPACING.sm }}>
-          <ChipGroup label="Kind of result" options={kindOptions} value={page.kind} onChange={(kind) => onPageChange({ kind, limit: PAGE_SIZE })} />
+          <ChipGroup
+            label="Kind of result"
+            options={kindOptions}
+            value={page.kind}
+            onChange={(kind) => onPageChange({ kind, limit: PAGE_SIZE })}
+          />
         </Content>
       }
       renderItem={({ item }) => <SearchResultRow result={item} onPress={() => openResult(item)} />}

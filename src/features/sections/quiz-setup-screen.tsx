@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { SectionPicker } from './section-picker';
 import { QueryStatus } from '../../common/query-status';
 import type { ScreenProps } from '../../common/routes';
 import { BackBar, Screen } from '../../common/screen';
@@ -12,7 +13,6 @@ import { Footer } from '../../ui/footer';
 import { Content, Divider, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { SectionPicker } from './section-picker';
 
 const COUNT_OPTIONS = QUIZ_QUESTION_COUNTS.map((value) => ({ value, label: `${value} questions` }));
 
@@ -31,9 +31,17 @@ export function QuizSetupScreen({ route: { params } }: ScreenProps<'QuizSetup'>)
             <Text variant="labelMedium" color="textSecondary">
               How many?
             </Text>
-            <SegmentedControl<number> label="Number of questions" options={COUNT_OPTIONS} value={questionCount} onChange={setQuestionCount} />
+            <SegmentedControl<number>
+              label="Number of questions"
+              options={COUNT_OPTIONS}
+              value={questionCount}
+              onChange={setQuestionCount}
+            />
           </Stack>
-          <Button label="Start quiz" onPress={() => launchSession({ kind: 'quiz', sectionId, questionCount })} />
+          <Button
+            label="Start quiz"
+            onPress={() => launchSession({ kind: 'quiz', sectionId, questionCount })}
+          />
         </Footer>
       }
     >
@@ -41,7 +49,13 @@ export function QuizSetupScreen({ route: { params } }: ScreenProps<'QuizSetup'>)
         <Content>
           <SectionPicker sections={query.data} sectionId={sectionId} onChange={setSectionId} />
           <Divider />
-          <ListRow icon="sparkles" title="Smart practice" subtitle="Let the app choose for you" value="Start" onPress={() => launchSession({ kind: 'smart' })} />
+          <ListRow
+            icon="sparkles"
+            title="Smart practice"
+            subtitle="Let the app choose for you"
+            value="Start"
+            onPress={() => launchSession({ kind: 'smart' })}
+          />
         </Content>
       ) : (
         <QueryStatus queries={[query]} />

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { DifficultyBars } from './difficulty-bars';
+import { PracticeSheet } from './practice-sheet';
 import { QueryStatus } from '../../common/query-status';
 import { ReadAloudButton } from '../../common/read-aloud';
 import { useAppNavigation, type ScreenProps } from '../../common/routes';
@@ -9,7 +11,11 @@ import { useSessionLauncher } from '../../common/use-session-launcher';
 import { getAccuracy } from '../../domain/accuracy';
 import type { WorkedExample } from '../../domain/content';
 import { stripMarkup } from '../../domain/markup';
-import { useGetSectionGuideQuery, useListDifficultyProgressQuery, useListSectionProgressQuery } from '../../store/api';
+import {
+  useGetSectionGuideQuery,
+  useListDifficultyProgressQuery,
+  useListSectionProgressQuery,
+} from '../../store/api';
 import { Artwork } from '../../ui/artwork';
 import { Button, ButtonPair } from '../../ui/button';
 import { Footer } from '../../ui/footer';
@@ -23,8 +29,8 @@ import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { ICON_BUTTON_INSET } from '../../ui/top-bar';
 import { Touchable } from '../../ui/touchable';
-import { DifficultyBars } from './difficulty-bars';
-import { PracticeSheet } from './practice-sheet';
+
+const BANNER_SCROLL_OFFSET = 72;
 
 function SectionBanner({ sectionId }: { sectionId: string }) {
   const { isLargeText, isNarrow } = useTheme();
@@ -43,7 +49,9 @@ function SectionBanner({ sectionId }: { sectionId: string }) {
               {title}
             </Heading>
             <Text variant="caption" color={onTile}>
-              {progress ? `${getAccuracy(progress)}% correct · ${progress.attemptedCount} of ${progress.questionCount} attempted` : ' '}
+              {progress
+                ? `${getAccuracy(progress)}% correct · ${progress.attemptedCount} of ${progress.questionCount} attempted`
+                : ' '}
             </Text>
           </Stack>
           {!isLargeText && <Artwork name={artwork} width={isNarrow ? 76 : 104} />}
@@ -84,9 +92,14 @@ function ExampleRow({ example, exampleIndex }: { example: WorkedExample; example
   );
 }
 
-export function SectionDetailScreen({ navigation, route: { params } }: ScreenProps<'SectionDetail'>) {
+export function SectionDetailScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'SectionDetail'>) {
   const { sectionId, opensPractice = false } = params;
-  const { tile, onTile } = GROUP_STYLES[useSection(sectionId).group];
+  const { title, group } = useSection(sectionId);
+  const { tile, onTile } = GROUP_STYLES[group];
+  const [isBannerHidden, setIsBannerHidden] = useState(false);
   const { launchSession } = useSessionLauncher();
   const [isSheetOpen, setIsSheetOpen] = useState(opensPractice);
   const guideQuery = useGetSectionGuideQuery(sectionId);
@@ -96,11 +109,18 @@ export function SectionDetailScreen({ navigation, route: { params } }: ScreenPro
   return (
     <Screen
       top={{ background: tile, text: onTile }}
-      header={<BackBar color={onTile} />}
+      header={
+        <BackBar color={onTile} title={isBannerHidden ? title : undefined} titleVariant="button" />
+      }
+      onScrollOffset={(offset) => setIsBannerHidden(offset > BANNER_SCROLL_OFFSET)}
       footer={
         <Footer>
           <ButtonPair>
-            <Button variant="secondary" label="Quiz" onPress={() => navigation.navigate('QuizSetup', { sectionId })} />
+            <Button
+              variant="secondary"
+              label="Quiz"
+              onPress={() => navigation.navigate('QuizSetup', { sectionId })}
+            />
             <Button label="Practice" onPress={() => setIsSheetOpen(true)} />
           </ButtonPair>
         </Footer>

@@ -38,7 +38,11 @@ function SectionRow({ section, isWeakest }: { section: SectionProgress; isWeakes
           <Caption>{attempted}</Caption>
         </Stack>
         <Stack gap="xs" style={{ minWidth: 56 }}>
-          <Text variant="labelMedium" align="right" color={attemptedCount > 0 ? 'textPrimary' : 'textSecondary'}>
+          <Text
+            variant="labelMedium"
+            align="right"
+            color={attemptedCount > 0 ? 'textPrimary' : 'textSecondary'}
+          >
             {accuracy}%
           </Text>
           <ProgressBar share={accuracy / 100} color={GROUP_STYLES[group].color} />

@@ -26,13 +26,18 @@ function MixedCard({ sections, sectionId, onChange }: SectionPickerProps) {
   const isSelected = sectionId === undefined;
   return (
     <Stack gap="lg">
-      <Text color="textSecondary">Questions in random order, with an explanation after each answer.</Text>
+      <Text color="textSecondary">
+        Questions in random order, with an explanation after each answer.
+      </Text>
       <Touchable
         role="radio"
         aria-label="All mixed"
         aria-checked={isSelected}
         onPress={() => onChange(undefined)}
-        style={[getChoiceStyle(colors, isSelected), { padding: 0, borderRadius: RADIUS.lg, overflow: 'hidden' }]}
+        style={[
+          getChoiceStyle(colors, isSelected),
+          { padding: 0, borderRadius: RADIUS.lg, overflow: 'hidden' },
+        ]}
       >
         <Artwork name="group-strip" width="100%" />
         <Row padding="lg" gap="md">
@@ -67,7 +72,9 @@ function GroupRow({ group, sections, sectionId, isOpen, onToggle, onChange }: Gr
           <Tile name={artwork} size={36} />
           <Stack fill>
             <Text variant="labelLarge">{title}</Text>
-            {!isOpen && selectedSection && <Caption color="selected">{selectedSection.title}</Caption>}
+            {!isOpen && selectedSection && (
+              <Caption color="selected">{selectedSection.title}</Caption>
+            )}
           </Stack>
           {!isOpen && <Caption>{formatCount(sections.length, 'section')}</Caption>}
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="textSecondary" size={20} />
@@ -81,7 +88,10 @@ function GroupRow({ group, sections, sectionId, isOpen, onToggle, onChange }: Gr
               style={[
                 getChoiceStyle(colors, section === selectedSection),
                 { paddingHorizontal: SPACING.md - (section === selectedSection ? 2 : 1) },
-                section !== selectedSection && { borderColor: colors.transparent, backgroundColor: colors.transparent },
+                section !== selectedSection && {
+                  borderColor: colors.transparent,
+                  backgroundColor: colors.transparent,
+                },
               ]}
             >
               <ChoiceRow
@@ -104,14 +114,25 @@ export function SectionPicker(props: SectionPickerProps) {
   return (
     <Stack role="radiogroup" aria-label="Section">
       {openGroup ? (
-        <ChoiceRow label="All mixed" leading={<Tile name="group-mosaic" size={36} />} isSelected={sectionId === undefined} onPress={() => onChange(undefined)} />
+        <ChoiceRow
+          label="All mixed"
+          leading={<Tile name="group-mosaic" size={36} />}
+          isSelected={sectionId === undefined}
+          onPress={() => onChange(undefined)}
+        />
       ) : (
         <MixedCard {...props} />
       )}
       {[...groupBy(sections, ({ group }) => group)].map(([group, groupSections], index) => (
         <Stack key={group}>
           {(index > 0 || openGroup) && <Divider />}
-          <GroupRow {...props} group={group} sections={groupSections} isOpen={group === openGroup} onToggle={() => setOpenGroup(group === openGroup ? undefined : group)} />
+          <GroupRow
+            {...props}
+            group={group}
+            sections={groupSections}
+            isOpen={group === openGroup}
+            onToggle={() => setOpenGroup(group === openGroup ? undefined : group)}
+          />
         </Stack>
       ))}
     </Stack>

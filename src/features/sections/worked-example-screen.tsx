@@ -7,6 +7,7 @@ import { useAppNavigation, type ScreenProps } from '../../common/routes';
 import { BackBar, Screen } from '../../common/screen';
 import { SectionLabel } from '../../common/section-label';
 import type { WorkedExample } from '../../domain/content';
+import { stripMarkup } from '../../domain/markup';
 import { useGetSectionGuideQuery } from '../../store/api';
 import { useAnnouncement } from '../../ui/announce';
 import { Appear } from '../../ui/appear';
@@ -19,7 +20,6 @@ import { RichText } from '../../ui/rich-text';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
-import { stripMarkup } from '../../domain/markup';
 
 const STEP_STYLES = {
   earlier: { background: 'textPrimary', outline: undefined, text: 'background' },
@@ -58,7 +58,15 @@ function Step({ number, state, heading, text, isLast }: StepProps) {
   );
 }
 
-function Example({ example, index, count }: { example: WorkedExample; index: number; count: number }) {
+function Example({
+  example,
+  index,
+  count,
+}: {
+  example: WorkedExample;
+  index: number;
+  count: number;
+}) {
   const navigation = useAppNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const scrollsToStep = useRef(false);
@@ -79,7 +87,10 @@ function Example({ example, index, count }: { example: WorkedExample; index: num
   };
   const finishAction =
     index + 1 < count ? (
-      <Button label="Next example" onPress={() => navigation.replace('WorkedExample', { sectionId, exampleIndex: index + 1 })} />
+      <Button
+        label="Next example"
+        onPress={() => navigation.replace('WorkedExample', { sectionId, exampleIndex: index + 1 })}
+      />
     ) : (
       <Button label="Back to the section" onPress={() => navigation.goBack()} />
     );
@@ -90,15 +101,24 @@ function Example({ example, index, count }: { example: WorkedExample; index: num
       header={
         <BackBar
           title={`Worked example ${index + 1} of ${count}`}
-          actions={<ReadAloudButton subject="example" text={[problem, prompt, ...stepLines].join('\n')} />}
+          actions={
+            <ReadAloudButton subject="example" text={[problem, prompt, ...stepLines].join('\n')} />
+          }
         />
       }
       footer={
         <Footer>
           {hiddenCount > 0 ? (
             <ButtonPair>
-              <Button variant="secondary" label="Show all" onPress={() => showSteps(steps.length)} />
-              <Button label={shownCount === 0 ? 'Show first step' : 'Show next step'} onPress={() => showSteps(shownCount + 1)} />
+              <Button
+                variant="secondary"
+                label="Show all"
+                onPress={() => showSteps(steps.length)}
+              />
+              <Button
+                label={shownCount === 0 ? 'Show first step' : 'Show next step'}
+                onPress={() => showSteps(shownCount + 1)}
+              />
             </ButtonPair>
           ) : (
             finishAction
@@ -115,11 +135,23 @@ function Example({ example, index, count }: { example: WorkedExample; index: num
         <Stack style={{ paddingTop: SPACING.md }}>
           {shownSteps.map((step, stepIndex) => (
             <Appear key={stepIndex} motion="step">
-              <Step {...step} number={stepIndex + 1} state={stepIndex === shownCount - 1 ? 'latest' : 'earlier'} isLast={stepIndex === steps.length - 1} />
+              <Step
+                {...step}
+                number={stepIndex + 1}
+                state={stepIndex === shownCount - 1 ? 'latest' : 'earlier'}
+                isLast={stepIndex === steps.length - 1}
+              />
             </Appear>
           ))}
           {hiddenCount > 0 && (
-            <Step number={shownCount + 1} state="hidden" isLast heading={shownCount === 0 ? 'Try it yourself first' : formatCount(hiddenCount, 'more step')} />
+            <Step
+              number={shownCount + 1}
+              state="hidden"
+              isLast
+              heading={
+                shownCount === 0 ? 'Try it yourself first' : formatCount(hiddenCount, 'more step')
+              }
+            />
           )}
         </Stack>
       </Content>
@@ -127,7 +159,11 @@ function Example({ example, index, count }: { example: WorkedExample; index: num
   );
 }
 
-export function WorkedExampleScreen({ route: { params: { sectionId, exampleIndex } } }: ScreenProps<'WorkedExample'>) {
+export function WorkedExampleScreen({
+  route: {
+    params: { sectionId, exampleIndex },
+  },
+}: ScreenProps<'WorkedExample'>) {
   const query = useGetSectionGuideQuery(sectionId);
   const examples = query.data?.workedExamples ?? [];
   const example = examples[exampleIndex];

@@ -1,8 +1,15 @@
+import { TIMED_MODE_NOUNS } from './player/leave-guard';
 import type { ScreenProps } from '../../common/routes';
 import { BackBar, EMPHASIS_TOP, Screen } from '../../common/screen';
 import { useSessionLauncher } from '../../common/use-session-launcher';
 import { getChallengePoints } from '../../domain/session';
-import { getSecondsPerQuestion, isTestMode, MODE_TITLES, TIMED_MODE_RULES, type TimedMode } from '../../domain/session-modes';
+import {
+  getSecondsPerQuestion,
+  isTestMode,
+  MODE_TITLES,
+  TIMED_MODE_RULES,
+  type TimedMode,
+} from '../../domain/session-modes';
 import { useAppSelector } from '../../store/hooks';
 import { selectRunningTest } from '../../store/sessions-slice';
 import { Artwork } from '../../ui/artwork';
@@ -16,7 +23,6 @@ import { Notice } from '../../ui/notice';
 import { Statistics } from '../../ui/statistics';
 import { Heading, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { TIMED_MODE_NOUNS } from './player/leave-guard';
 
 interface Rule {
   icon: IconName;
@@ -24,19 +30,43 @@ interface Rule {
   subtitle: string;
 }
 
-const CLOCK_RULE: Rule = { icon: 'timer', title: 'The clock does not pause', subtitle: 'It keeps running if you leave the app.' };
+const CLOCK_RULE: Rule = {
+  icon: 'timer',
+  title: 'The clock does not pause',
+  subtitle: 'It keeps running if you leave the app.',
+};
 
 const TEST_RULES: Rule[] = [
-  { icon: 'eye-off', title: 'Answers come at the end', subtitle: 'Every question is explained after you submit.' },
+  {
+    icon: 'eye-off',
+    title: 'Answers come at the end',
+    subtitle: 'Every question is explained after you submit.',
+  },
   { icon: 'flag', title: 'Move freely', subtitle: 'Skip, mark for review and come back.' },
-  { icon: 'circle-check', title: 'No negative marking', subtitle: 'A blank counts as wrong, so always guess.' },
+  {
+    icon: 'circle-check',
+    title: 'No negative marking',
+    subtitle: 'A blank counts as wrong, so always guess.',
+  },
   CLOCK_RULE,
 ];
 
 const CHALLENGE_RULES: Rule[] = [
-  { icon: 'zap', title: 'Speed scores', subtitle: 'A correct answer earns 10 points, plus one for each second left.' },
-  { icon: 'alarm-clock', title: 'Lock in before zero', subtitle: 'A round that times out counts as wrong.' },
-  { icon: 'circle-check', title: 'Learn between rounds', subtitle: 'Read the explanation. The next round waits for you.' },
+  {
+    icon: 'zap',
+    title: 'Speed scores',
+    subtitle: 'A correct answer earns 10 points, plus one for each second left.',
+  },
+  {
+    icon: 'alarm-clock',
+    title: 'Lock in before zero',
+    subtitle: 'A round that times out counts as wrong.',
+  },
+  {
+    icon: 'circle-check',
+    title: 'Learn between rounds',
+    subtitle: 'Read the explanation. The next round waits for you.',
+  },
   CLOCK_RULE,
 ];
 
@@ -56,12 +86,20 @@ function listStatistics(mode: TimedMode) {
   ];
 }
 
-export function TimedIntroScreen({ route: { params: { mode } } }: ScreenProps<'TimedIntro'>) {
+export function TimedIntroScreen({
+  route: {
+    params: { mode },
+  },
+}: ScreenProps<'TimedIntro'>) {
   const { launchSession } = useSessionLauncher('replace');
   const { isLargeText, isNarrow } = useTheme();
   const isTest = isTestMode(mode);
-  const runningMode = useAppSelector((state) => (isTest ? selectRunningTest(state)?.mode : undefined));
-  const actionLabel = runningMode ? `Resume ${MODE_TITLES[runningMode]}` : `Start ${TIMED_MODE_NOUNS[mode]}`;
+  const runningMode = useAppSelector((state) =>
+    isTest ? selectRunningTest(state)?.mode : undefined,
+  );
+  const actionLabel = runningMode
+    ? `Resume ${MODE_TITLES[runningMode]}`
+    : `Start ${TIMED_MODE_NOUNS[mode]}`;
 
   return (
     <Screen
@@ -80,7 +118,9 @@ export function TimedIntroScreen({ route: { params: { mode } } }: ScreenProps<'T
               {MODE_TITLES[mode]}
             </Heading>
             <Text color="onEmphasisSecondary">
-              {isTest ? 'Mixed difficulty, drawn from across the sections.' : 'Short questions against the clock, for points.'}
+              {isTest
+                ? 'Mixed difficulty, drawn from across the sections.'
+                : 'Short questions against the clock, for points.'}
             </Text>
           </Stack>
           {!isLargeText && <Artwork name={`mode-${mode}`} width={isNarrow ? 96 : 120} />}
@@ -90,7 +130,11 @@ export function TimedIntroScreen({ route: { params: { mode } } }: ScreenProps<'T
       </EmphasisHeader>
       <Content paddingVertical="lg">
         {runningMode && (
-          <Notice tone="warning" icon="timer" message="Another test is still running. Submit or discard it before you start a new one." />
+          <Notice
+            tone="warning"
+            icon="timer"
+            message="Another test is still running. Submit or discard it before you start a new one."
+          />
         )}
         {(isTest ? TEST_RULES : CHALLENGE_RULES).map((rule, index) => (
           <Stack key={rule.title}>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { ProblemSheet, RestoreSheet } from './restore-sheet';
 import { exportBackup, pickBackup, type PickedBackup } from '../../store/backup-thunks';
 import { useAppDispatch } from '../../store/hooks';
 import { Divider, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Heading } from '../../ui/text';
-import { ProblemSheet, RestoreSheet } from './restore-sheet';
 
 export function BackupSettings() {
   const dispatch = useAppDispatch();
@@ -24,17 +24,30 @@ export function BackupSettings() {
       <ListRow
         icon="upload"
         title="Back up progress"
-        subtitle={activity === 'exporting' ? 'Preparing the file…' : 'Save one file somewhere off this phone.'}
+        subtitle={
+          activity === 'exporting'
+            ? 'Preparing the file…'
+            : 'Save one file somewhere off this phone.'
+        }
         onPress={() => runActivity('exporting', () => dispatch(exportBackup()))}
       />
       <Divider />
       <ListRow
         icon="download"
         title="Restore from a backup"
-        subtitle={activity === 'reading' ? 'Checking the file…' : 'You see what it holds before anything changes.'}
+        subtitle={
+          activity === 'reading'
+            ? 'Checking the file…'
+            : 'You see what it holds before anything changes.'
+        }
         onPress={() => runActivity('reading', () => dispatch(pickBackup()).then(setPicked))}
       />
-      {picked && ('backup' in picked ? <RestoreSheet backup={picked.backup} onClose={closeSheet} /> : <ProblemSheet problem={picked.problem} onClose={closeSheet} />)}
+      {picked &&
+        ('backup' in picked ? (
+          <RestoreSheet {...picked} onClose={closeSheet} />
+        ) : (
+          <ProblemSheet problem={picked.problem} onClose={closeSheet} />
+        ))}
     </Stack>
   );
 }

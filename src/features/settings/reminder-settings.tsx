@@ -13,7 +13,8 @@ export function ReminderSettings() {
   const { reminders } = useServices();
   const isOn = useAppSelector(({ settings }) => settings.remindersOn);
   const hasPermission = useAppSelector(({ device }) => device.hasNotificationPermission);
-  const toggleReminders = () => (isOn ? dispatch(changeSettings({ remindersOn: false })) : void dispatch(turnOnReminders()));
+  const toggleReminders = () =>
+    isOn ? dispatch(changeSettings({ remindersOn: false })) : void dispatch(turnOnReminders());
 
   return (
     <Stack>
@@ -22,7 +23,13 @@ export function ReminderSettings() {
           <Text fill variant="titleSmall">
             Reminders
           </Text>
-          <Row radius="full" padding="xs" justify={isOn ? 'flex-end' : 'flex-start'} background={isOn ? 'selected' : 'borderStrong'} style={{ width: 52 }}>
+          <Row
+            radius="full"
+            padding="xs"
+            justify={isOn ? 'flex-end' : 'flex-start'}
+            background={isOn ? 'selected' : 'borderStrong'}
+            style={{ width: 52 }}
+          >
             <Disc size={24} background="onStatus" />
           </Row>
         </Row>
@@ -32,7 +39,13 @@ export function ReminderSettings() {
           tone="warning"
           icon="bell-off"
           message="Notifications are off in system settings."
-          action={<LinkButton color="warning" label="Open system settings" onPress={() => void reminders.openSystemSettings()} />}
+          action={
+            <LinkButton
+              color="warning"
+              label="Open system settings"
+              onPress={() => void reminders.openSystemSettings()}
+            />
+          }
         />
       )}
       {isOn && <ReminderTimes />}

@@ -20,7 +20,13 @@ export function ResetProgress() {
   };
   return (
     <>
-      <ListRow icon="trash-2" color="error" title="Reset progress" subtitle="Your progress is stored only on this phone." onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="trash-2"
+        color="error"
+        title="Reset progress"
+        subtitle="Your progress is stored only on this phone."
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <BottomSheet
           onClose={closeSheet}

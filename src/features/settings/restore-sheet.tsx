@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { countBackupProgress, type ProgressCounts } from '../../db/backup';
-import { BACKUP_SIZE_LIMIT_MB, type Backup } from '../../db/backup-format';
+import type { ProgressCounts } from '../../db/backup';
+import { BACKUP_SIZE_LIMIT_MB } from '../../domain/backup-limit';
 import { useCountStoredProgressQuery } from '../../store/api';
-import { applyBackup, type PickedBackup } from '../../store/backup-thunks';
+import { applyBackup, type PickedBackup, type ValidBackup } from '../../store/backup-thunks';
 import { useAppDispatch } from '../../store/hooks';
 import { BottomSheet, SheetPrompt } from '../../ui/bottom-sheet';
 import { Button } from '../../ui/button';
@@ -17,7 +17,8 @@ type Problem = Extract<PickedBackup, { problem: unknown }>['problem'];
 const PROBLEM_MESSAGES: Record<Problem['cause'], string> = {
   empty: 'The file is empty. Copy or download the backup again.',
   truncated: 'The backup is cut short or damaged. Copy or download it again.',
-  foreign: 'This is not a backup from Verbal Reasoning Practice. Look for a file named “verbal-reasoning-backup”.',
+  foreign:
+    'This is not a backup from Verbal Reasoning Practice. Look for a file named “verbal-reasoning-backup”.',
   newer: 'The backup was made by a newer version of the app. Update the app, then try again.',
   too_large: `The file is larger than ${BACKUP_SIZE_LIMIT_MB} MB, the limit for a backup.`,
   invalid: 'The backup holds a record that is not valid.',
@@ -35,7 +36,10 @@ export function ProblemSheet({ problem, onClose }: { problem: Problem; onClose: 
   const location = problem.cause === 'invalid' ? ` (${problem.fieldPath})` : '';
   return (
     <BottomSheet onClose={onClose} actions={<Button label="OK" onPress={onClose} />}>
-      <SheetPrompt title="Can’t restore this file" message={`${PROBLEM_MESSAGES[problem.cause]}${location} Nothing on this phone was changed.`} />
+      <SheetPrompt
+        title="Can’t restore this file"
+        message={`${PROBLEM_MESSAGES[problem.cause]}${location} Nothing on this phone was changed.`}
+      />
     </BottomSheet>
   );
 }
@@ -56,10 +60,17 @@ function Comparison({ backupCounts }: { backupCounts: ProgressCounts }) {
         const storedCount = storedCounts ? formatNumber(storedCounts[key]) : '–';
         const backupCount = formatNumber(backupCounts[key]);
         return (
-          <Stack key={key} gap="sm" accessible aria-label={`${title}: ${storedCount} on this phone, ${backupCount} in the backup`}>
+          <Stack
+            key={key}
+            gap="sm"
+            accessible
+            aria-label={`${title}: ${storedCount} on this phone, ${backupCount} in the backup`}
+          >
             <Divider />
             <Row gap="sm">
-              <Text fill variant="labelMedium">{title}</Text>
+              <Text fill variant="labelMedium">
+                {title}
+              </Text>
               <Text fill align="right" color="textSecondary">
                 {storedCount}
               </Text>
@@ -74,19 +85,30 @@ function Comparison({ backupCounts }: { backupCounts: ProgressCounts }) {
   );
 }
 
-export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }) {
+export function RestoreSheet({ backup, counts, onClose }: ValidBackup & { onClose: () => void }) {
   const dispatch = useAppDispatch();
   const [percentage, setPercentage] = useState<number | null>(null);
   const restore = () => {
     setPercentage(0);
-    void dispatch(applyBackup(backup, (share) => setPercentage(Math.floor(share * 100)))).then(onClose);
+    void dispatch(applyBackup(backup, (share) => setPercentage(Math.floor(share * 100)))).then(
+      onClose,
+    );
   };
 
   if (percentage !== null) {
     return (
       <BottomSheet onClose={() => undefined}>
-        <SheetPrompt title="Restoring…" message="Keep the app open. If it closes, your present progress stays as it is." />
-        <Stack accessible role="progressbar" aria-label={`${percentage}% restored`} gap="sm" paddingVertical="md">
+        <SheetPrompt
+          title="Restoring…"
+          message="Keep the app open. If it closes, your present progress stays as it is."
+        />
+        <Stack
+          accessible
+          role="progressbar"
+          aria-label={`${percentage}% restored`}
+          gap="sm"
+          paddingVertical="md"
+        >
           <ProgressBar share={percentage / 100} height={8} />
           <Text variant="labelMedium">{percentage}%</Text>
         </Stack>
@@ -107,7 +129,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
         title="Restore this backup?"
         message={`It was made on ${formatDate(backup.exportedOn, 'full')}, and replaces all progress on this phone. Your settings stay.`}
       />
-      <Comparison backupCounts={countBackupProgress(backup)} />
+      <Comparison backupCounts={counts} />
     </BottomSheet>
   );
 }

@@ -1,3 +1,8 @@
+import { About } from './about';
+import { BackupSettings } from './backup-settings';
+import { ReminderSettings } from './reminder-settings';
+import { ResetProgress } from './reset-progress';
+import { SpeechRateSetting } from './speech-rate-setting';
 import { BackBar, Screen } from '../../common/screen';
 import { DAILY_GOALS, type ThemeSetting } from '../../domain/settings';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -5,11 +10,6 @@ import { changeSettings } from '../../store/settings-thunks';
 import { SegmentedControl } from '../../ui/choice';
 import { Content, Divider, Stack } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { About } from './about';
-import { BackupSettings } from './backup-settings';
-import { ReminderSettings } from './reminder-settings';
-import { ResetProgress } from './reset-progress';
-import { SpeechRateSetting } from './speech-rate-setting';
 
 const THEME_OPTIONS: { value: ThemeSetting; label: string }[] = [
   { value: 'system', label: 'System' },
@@ -26,11 +26,21 @@ export function SettingsScreen() {
       <Content gap="xl" paddingVertical="sm">
         <Stack gap="sm">
           <Heading variant="titleSmall">Theme</Heading>
-          <SegmentedControl label="Theme" options={THEME_OPTIONS} value={settings.theme} onChange={(theme) => dispatch(changeSettings({ theme }))} />
+          <SegmentedControl
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={settings.theme}
+            onChange={(theme) => dispatch(changeSettings({ theme }))}
+          />
         </Stack>
         <Stack gap="sm">
           <Heading variant="titleSmall">Questions a day</Heading>
-          <SegmentedControl<number> label="Questions a day" options={GOAL_OPTIONS} value={settings.dailyGoal} onChange={(dailyGoal) => dispatch(changeSettings({ dailyGoal }))} />
+          <SegmentedControl<number>
+            label="Questions a day"
+            options={GOAL_OPTIONS}
+            value={settings.dailyGoal}
+            onChange={(dailyGoal) => dispatch(changeSettings({ dailyGoal }))}
+          />
         </Stack>
         <Stack gap="xs">
           <ReminderSettings />

@@ -25,14 +25,28 @@ export function SpeechRateSetting() {
         <Heading fill variant="titleSmall">
           Read-aloud speed
         </Heading>
-        <LinkButton leadingIcon={isSpeaking ? 'square' : 'volume-2'} label={isSpeaking ? 'Stop' : 'Listen'} onPress={toggleSpeech} />
+        <LinkButton
+          leadingIcon={isSpeaking ? 'square' : 'volume-2'}
+          label={isSpeaking ? 'Stop' : 'Listen'}
+          onPress={toggleSpeech}
+        />
       </Row>
       <Row background="surfaceMuted" radius="full">
-        <IconButton icon="minus" label="Slower" disabled={speechRate <= minimum} onPress={() => changeRate(-step)} />
+        <IconButton
+          icon="minus"
+          label="Slower"
+          disabled={speechRate <= minimum}
+          onPress={() => changeRate(-step)}
+        />
         <Text fill variant="labelLarge" align="center">
           {speechRate.toFixed(1)}×
         </Text>
-        <IconButton icon="plus" label="Faster" disabled={speechRate >= maximum} onPress={() => changeRate(step)} />
+        <IconButton
+          icon="plus"
+          label="Faster"
+          disabled={speechRate >= maximum}
+          onPress={() => changeRate(step)}
+        />
       </Row>
     </Stack>
   );

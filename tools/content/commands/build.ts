@@ -1,9 +1,9 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { runCommand } from '../../run-command';
 import { buildContentDatabase } from '../build-database';
 import { loadBank } from '../load-bank';
-import { runCommand } from '../../run-command';
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../../../assets');
 

@@ -3,9 +3,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { dump, load } from 'js-yaml';
 import { z } from 'zod';
 
+import { runCommand } from '../../run-command';
 import { drawFileSchema, drawKeys } from '../draw-keys';
 import { getSectionDefinition } from '../section-definitions';
-import { runCommand } from '../../run-command';
 
 runCommand(([sectionId, filePath]) => {
   if (!sectionId || !filePath) throw new Error('usage: content:draw <sectionId> <rivals.yaml>');

@@ -1,8 +1,8 @@
+import { runCommand } from '../../run-command';
 import { FLASHCARD_SCOPE } from '../lint/bank-rules';
 import { lintBank } from '../lint/lint-bank';
 import { loadBank } from '../load-bank';
 import { getSectionDefinition } from '../section-definitions';
-import { runCommand } from '../../run-command';
 
 const MAX_LISTED_UNREVIEWED = 3;
 

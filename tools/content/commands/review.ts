@@ -1,7 +1,7 @@
+import { runCommand } from '../../run-command';
 import { CONTENT_DIRECTORY } from '../load-bank';
 import { exportBatch, importVerdicts, revealKeys } from '../review/blind-review';
 import { exportOptionsOnly, scoreOptionsOnly } from '../review/options-only';
-import { runCommand } from '../../run-command';
 
 const USAGE = `usage: content:review <action>
   export <batchDirectory> <sectionId>          write the unreviewed questions, without keys

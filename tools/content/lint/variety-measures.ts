@@ -1,5 +1,5 @@
-import { groupBy } from '../../../src/domain/collections';
 import { collectNgrams, splitWords, type Stimulus } from './text';
+import { groupBy } from '../../../src/domain/collections';
 
 /** Maps each term to the stimuli that contain it. */
 function indexTerms(stimuli: Stimulus[], getTerms: (stimulus: Stimulus) => Iterable<string>) {

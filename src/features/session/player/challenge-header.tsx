@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { CountdownRing } from './countdown-ring';
+import type { Player } from './use-player';
 import { useAppNavigation } from '../../../common/routes';
 import { useRemainingMs } from '../../../common/test-timer';
 import { countWords } from '../../../domain/markup';
@@ -12,8 +14,6 @@ import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { TopBar } from '../../../ui/top-bar';
 import { QuestionActions } from '../question/question-actions';
-import { CountdownRing } from './countdown-ring';
-import type { Player } from './use-player';
 
 /** The full scoreboard leaves room for a question of this length, on a window of this height. */
 const FULL_SCOREBOARD_LIMITS = { maxWordCount: 40, minWindowHeight: 760 };
@@ -27,7 +27,13 @@ export function ChallengeHeader({ player: { session, question, item } }: { playe
       title={`Round ${session.currentIndex + 1} of ${session.items.length}`}
       titleVariant="button"
       color="onEmphasis"
-      actions={<QuestionActions question={question} isRevealed={item.attempt !== null} color="onEmphasis" />}
+      actions={
+        <QuestionActions
+          question={question}
+          isRevealed={item.attempt !== null}
+          color="onEmphasis"
+        />
+      }
     />
   );
 }
@@ -62,7 +68,12 @@ export function ChallengeScoreboard({ player: { session, question, item } }: { p
     <EmphasisHeader gap="lg">
       <Row>
         <Score value={String(sumPoints(session.items))} label="points so far" color="onEmphasis" />
-        <CountdownRing key={question.id} sessionId={session.id} isRunning={!item.attempt} isCompact={isCompact} />
+        <CountdownRing
+          key={question.id}
+          sessionId={session.id}
+          isRunning={!item.attempt}
+          isCompact={isCompact}
+        />
         {item.attempt ? (
           <Score value={`+${item.attempt.points}`} label="this round" color="accent" />
         ) : (
@@ -73,9 +84,18 @@ export function ChallengeScoreboard({ player: { session, question, item } }: { p
         <Row aria-hidden gap="sm" justify="center">
           {session.items.map((round) =>
             round.attempt ? (
-              <OutcomeMarker key={round.questionId} outcome={getOutcome(round)} size={20} isOnEmphasis />
+              <OutcomeMarker
+                key={round.questionId}
+                outcome={getOutcome(round)}
+                size={20}
+                isOnEmphasis
+              />
             ) : (
-              <Disc key={round.questionId} size={20} outline={round === item ? 'accent' : 'onEmphasisSecondary'} />
+              <Disc
+                key={round.questionId}
+                size={20}
+                outline={round === item ? 'accent' : 'onEmphasisSecondary'}
+              />
             ),
           )}
         </Row>

@@ -1,3 +1,4 @@
+import type { Player } from './use-player';
 import { isCompleteAnswer, type Answer } from '../../../domain/answer';
 import { Button } from '../../../ui/button';
 import { Footer } from '../../../ui/footer';
@@ -5,7 +6,6 @@ import { Span } from '../../../ui/rich-text';
 import { Text } from '../../../ui/text';
 import { formatOrder, getShownOrder } from '../question/order-input';
 import type { PassageToggle } from '../question/use-passage-toggle';
-import type { Player } from './use-player';
 
 function describeMissingAnswer({ question, item: { draft } }: Player): string {
   if (question.type !== 'two_blank') return 'Choose an answer';
@@ -13,10 +13,17 @@ function describeMissingAnswer({ question, item: { draft } }: Player): string {
 }
 
 /** The footer of a feedback mode before the answer is given. */
-export function CheckFooter({ player, passageToggle }: { player: Player; passageToggle: PassageToggle }) {
+export function CheckFooter({
+  player,
+  passageToggle,
+}: {
+  player: Player;
+  passageToggle: PassageToggle;
+}) {
   const { session, question, item, sendEvent } = player;
   const { draft } = item;
-  const submitAnswer = (answer: Answer) => sendEvent({ type: 'answered', itemIndex: session.currentIndex, answer });
+  const submitAnswer = (answer: Answer) =>
+    sendEvent({ type: 'answered', itemIndex: session.currentIndex, answer });
 
   if (question.type === 'order') {
     const order = getShownOrder(question, draft);
@@ -32,11 +39,17 @@ export function CheckFooter({ player, passageToggle }: { player: Player; passage
       </Footer>
     );
   }
-  const isReadingPassage = question.type === 'single' && question.evidence !== null && passageToggle.isOpen;
+  const isReadingPassage =
+    question.type === 'single' && question.evidence !== null && passageToggle.isOpen;
   if (isReadingPassage && draft === null) {
     return (
       <Footer>
-        <Button variant="secondary" icon="arrow-down" label="Go to options" onPress={passageToggle.toggle} />
+        <Button
+          variant="secondary"
+          icon="arrow-down"
+          label="Go to options"
+          onPress={passageToggle.toggle}
+        />
       </Footer>
     );
   }

@@ -1,6 +1,12 @@
 import { useEffect } from 'react';
-import { Easing, useAnimatedProps, useSharedValue, withTiming, createAnimatedComponent } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native';
+import {
+  Easing,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+  createAnimatedComponent,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useServices } from '../../../common/services-context';
@@ -37,12 +43,16 @@ export function CountdownRing({ sessionId, isRunning, isCompact }: CountdownRing
   const radius = (diameter - stroke) / 2;
   const circumference = 2 * Math.PI * radius;
   const share = useSharedValue(getShare(remainingMs));
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - share.get()) }));
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - share.get()),
+  }));
 
   // Drains towards the next tick. With reduce-motion on, Reanimated jumps there instead.
   useEffect(() => {
     const timing = { duration: SECOND_MS, easing: Easing.linear };
-    share.set(isRunning ? withTiming(getShare(remainingMs - SECOND_MS), timing) : getShare(remainingMs));
+    share.set(
+      isRunning ? withTiming(getShare(remainingMs - SECOND_MS), timing) : getShare(remainingMs),
+    );
   }, [share, isRunning, remainingMs]);
 
   const isWarning = isRunning && seconds <= WARNING_SECONDS;
@@ -52,13 +62,34 @@ export function CountdownRing({ sessionId, isRunning, isCompact }: CountdownRing
     announceMessage(`${WARNING_SECONDS} seconds left`);
   }, [device, isWarning]);
 
-  const circle = { cx: diameter / 2, cy: diameter / 2, r: radius, strokeWidth: stroke, fill: 'none' };
+  const circle = {
+    cx: diameter / 2,
+    cy: diameter / 2,
+    r: radius,
+    strokeWidth: stroke,
+    fill: 'none',
+  };
   return (
-    <Disc accessible role="timer" aria-label={`${formatCount(seconds, 'second')} left`} size={diameter}>
-      <Svg width={diameter} height={diameter} style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
+    <Disc
+      accessible
+      role="timer"
+      aria-label={`${formatCount(seconds, 'second')} left`}
+      size={diameter}
+    >
+      <Svg
+        width={diameter}
+        height={diameter}
+        style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}
+      >
         <Circle {...circle} stroke={colors.trackOnEmphasis} />
         {remainingMs > 0 && (
-          <AnimatedCircle {...circle} stroke={colors.accent} strokeLinecap="round" strokeDasharray={circumference} animatedProps={animatedProps} />
+          <AnimatedCircle
+            {...circle}
+            stroke={colors.accent}
+            strokeLinecap="round"
+            strokeDasharray={circumference}
+            animatedProps={animatedProps}
+          />
         )}
       </Svg>
       <Text variant={isCompact ? 'titleMedium' : 'displayMedium'} color="onEmphasis">

@@ -1,5 +1,11 @@
 import { useEffect, useRef } from 'react';
 
+import { ChallengeHeader, ChallengeScoreboard } from './challenge-header';
+import { CheckFooter } from './check-footer';
+import { LeaveGuard } from './leave-guard';
+import { StrikeHint } from './strike-hint';
+import { usePlayer, type PlayedSession, type Player } from './use-player';
+import { VerdictBar } from './verdict-bar';
 import { useAppNavigation } from '../../../common/routes';
 import { EMPHASIS_TOP, Screen } from '../../../common/screen';
 import { SectionLabel } from '../../../common/section-label';
@@ -14,12 +20,6 @@ import { QuestionActions } from '../question/question-actions';
 import { QuestionView } from '../question/question-view';
 import { useClozeWords } from '../question/use-cloze-words';
 import { usePassageToggle } from '../question/use-passage-toggle';
-import { ChallengeHeader, ChallengeScoreboard } from './challenge-header';
-import { CheckFooter } from './check-footer';
-import { LeaveGuard } from './leave-guard';
-import { StrikeHint } from './strike-hint';
-import { usePlayer, type PlayedSession, type Player } from './use-player';
-import { VerdictBar } from './verdict-bar';
 
 const DAILY_STYLES = {
   am: { title: 'Question of the Day', background: 'accent', text: 'onAccent' },
@@ -44,14 +44,20 @@ function PlayerHeader({ player }: { player: Player }) {
   if (session.mode === 'challenge') return <ChallengeHeader player={player} />;
   const bar = {
     onExit: () => navigation.goBack(),
-    actions: <QuestionActions question={question} isRevealed={item.attempt !== null} color={daily?.text} />,
+    actions: (
+      <QuestionActions question={question} isRevealed={item.attempt !== null} color={daily?.text} />
+    ),
   };
   if (isOneQuestionMode(session.mode)) {
     return <TopBar {...bar} exit="back" title={daily?.title ?? 'Question'} color={daily?.text} />;
   }
   return (
     <TopBar {...bar} exit="close">
-      <StepProgress noun="Question" step={session.currentIndex + 1} stepCount={session.items.length} />
+      <StepProgress
+        noun="Question"
+        step={session.currentIndex + 1}
+        stepCount={session.items.length}
+      />
     </TopBar>
   );
 }
@@ -63,19 +69,27 @@ function QuestionLabel({ player: { session, question } }: { player: Player }) {
   return (
     <Stack gap="md" paddingVertical={dailySlot || mode === 'challenge' ? 'sm' : 'none'}>
       {reason && currentIndex === 0 && <Notice tone="info" icon="sparkles" message={reason} />}
-      <SectionLabel sectionId={question.sectionId} detail={isBrief ? difficulty : `${MODE_TITLES[mode]} · ${difficulty}`} />
+      <SectionLabel
+        sectionId={question.sectionId}
+        detail={isBrief ? difficulty : `${MODE_TITLES[mode]} · ${difficulty}`}
+      />
     </Stack>
   );
 }
 
-function Verdict({ player: { session, question, item, isLastItem, moveTo, sendEvent } }: { player: Player }) {
+function Verdict({
+  player: { session, question, item, isLastItem, moveTo, sendEvent },
+}: {
+  player: Player;
+}) {
   const navigation = useAppNavigation();
   const showResults = () => {
     sendEvent({ type: 'submitted' });
     navigation.replace('Results', { sessionId: session.id });
   };
   const getAction = () => {
-    if (isOneQuestionMode(session.mode)) return { actionLabel: 'Done', onAction: () => navigation.goBack() };
+    if (isOneQuestionMode(session.mode))
+      return { actionLabel: 'Done', onAction: () => navigation.goBack() };
     if (isLastItem) return { actionLabel: 'See results', onAction: showResults };
     const actionLabel = session.mode === 'challenge' ? 'Next round' : 'Next';
     return { actionLabel, onAction: () => moveTo(session.currentIndex + 1) };
@@ -100,7 +114,13 @@ export function FeedbackPlayer({ session }: { session: PlayedSession }) {
       scrolls={false}
       top={isChallenge ? EMPHASIS_TOP : dailyTop}
       header={<PlayerHeader player={player} />}
-      footer={isRevealed ? <Verdict player={player} /> : <CheckFooter player={player} passageToggle={passageToggle} />}
+      footer={
+        isRevealed ? (
+          <Verdict player={player} />
+        ) : (
+          <CheckFooter player={player} passageToggle={passageToggle} />
+        )
+      }
     >
       {isChallenge && <ChallengeScoreboard player={player} />}
       <QuestionView

@@ -1,16 +1,26 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import type { Player } from './use-player';
 import { useAppNavigation } from '../../../common/routes';
 import { countAnswered } from '../../../domain/session';
 import { isTimedMode, type TimedMode } from '../../../domain/session-modes';
 import { BottomSheet, SheetPrompt } from '../../../ui/bottom-sheet';
 import { Button } from '../../../ui/button';
-import type { Player } from './use-player';
 
-export const TIMED_MODE_NOUNS: Record<TimedMode, string> = { mock: 'test', exam: 'exam', challenge: 'challenge' };
+export const TIMED_MODE_NOUNS: Record<TimedMode, string> = {
+  mock: 'test',
+  exam: 'exam',
+  challenge: 'challenge',
+};
 
-function LeaveConfirmation({ player: { session, sendEvent }, mode }: { player: Player; mode: TimedMode }) {
+function LeaveConfirmation({
+  player: { session, sendEvent },
+  mode,
+}: {
+  player: Player;
+  mode: TimedMode;
+}) {
   const navigation = useAppNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isRunning = session.status === 'in_progress';

@@ -1,12 +1,12 @@
 import { shallowEqual } from 'react-redux';
 
+import { FeedbackPlayer } from './feedback-player';
+import { TestPlayer } from './test-player';
+import type { PlayedSession } from './use-player';
 import type { ScreenProps } from '../../../common/routes';
 import { isTestMode } from '../../../domain/session-modes';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/store';
-import { FeedbackPlayer } from './feedback-player';
-import { TestPlayer } from './test-player';
-import type { PlayedSession } from './use-player';
 
 function selectPlayedSession(state: RootState, sessionId: string): PlayedSession | undefined {
   const session = state.sessions.byId[sessionId];
@@ -16,7 +16,14 @@ function selectPlayedSession(state: RootState, sessionId: string): PlayedSession
 }
 
 export function PlayerScreen({ route }: ScreenProps<'Player'>) {
-  const session = useAppSelector((state) => selectPlayedSession(state, route.params.sessionId), shallowEqual);
+  const session = useAppSelector(
+    (state) => selectPlayedSession(state, route.params.sessionId),
+    shallowEqual,
+  );
   if (!session) return null;
-  return isTestMode(session.mode) ? <TestPlayer session={session} /> : <FeedbackPlayer session={session} />;
+  return isTestMode(session.mode) ? (
+    <TestPlayer session={session} />
+  ) : (
+    <FeedbackPlayer session={session} />
+  );
 }

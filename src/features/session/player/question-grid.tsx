@@ -25,7 +25,11 @@ interface GridCellProps {
 function GridCell({ index, item, isCurrent, onSelect }: GridCellProps) {
   const { colors, isNarrow } = useTheme();
   const isAnswered = isCompleteAnswer(item.draft);
-  const states = [isAnswered ? 'answered' : 'unanswered', item.isMarked && 'marked', isCurrent && 'current'];
+  const states = [
+    isAnswered ? 'answered' : 'unanswered',
+    item.isMarked && 'marked',
+    isCurrent && 'current',
+  ];
   const ring = { borderWidth: BORDER_WIDTH.selected, borderColor: colors.textPrimary };
   return (
     <Touchable
@@ -34,7 +38,11 @@ function GridCell({ index, item, isCurrent, onSelect }: GridCellProps) {
       style={{ width: isNarrow ? '16.66%' : '14.28%', minHeight: 50, alignItems: 'center' }}
     >
       <Disc size={MIN_TARGET_SIZE} style={isCurrent && ring}>
-        <Disc size={40} background={isAnswered ? 'selected' : undefined} outline={isAnswered ? undefined : 'borderStrong'}>
+        <Disc
+          size={40}
+          background={isAnswered ? 'selected' : undefined}
+          outline={isAnswered ? undefined : 'borderStrong'}
+        >
           <Text variant="labelMedium" color={isAnswered ? 'onStatus' : 'textPrimary'}>
             {index + 1}
           </Text>
@@ -62,7 +70,13 @@ export function QuestionGrid({ items, currentIndex, isShown, onSelect }: Questio
       {items.map(
         (item, index) =>
           (isShown?.(item) ?? true) && (
-            <GridCell key={item.questionId} index={index} item={item} isCurrent={index === currentIndex} onSelect={onSelect} />
+            <GridCell
+              key={item.questionId}
+              index={index}
+              item={item}
+              isCurrent={index === currentIndex}
+              onSelect={onSelect}
+            />
           ),
       )}
     </Row>

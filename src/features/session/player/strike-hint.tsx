@@ -14,7 +14,12 @@ export function StrikeHint() {
         tone="info"
         icon="strikethrough"
         message="Tap this beside an option to strike it out while you think."
-        trailing={<LinkButton label="Got it" onPress={() => dispatch(changeSettings({ hasSeenStrikeHint: true }))} />}
+        trailing={
+          <LinkButton
+            label="Got it"
+            onPress={() => dispatch(changeSettings({ hasSeenStrikeHint: true }))}
+          />
+        }
       />
     </Content>
   );

@@ -1,6 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { LeaveGuard } from './leave-guard';
+import { StrikeHint } from './strike-hint';
+import { GridSheet, SubmitSheet } from './test-sheets';
+import { usePlayer, type PlayedSession, type Player } from './use-player';
 import { useAppNavigation } from '../../../common/routes';
 import { Screen } from '../../../common/screen';
 import { LOW_TIME_MS, TestTimer } from '../../../common/test-timer';
@@ -21,10 +25,6 @@ import { QuestionActions } from '../question/question-actions';
 import { QuestionView } from '../question/question-view';
 import { useClozeWords } from '../question/use-cloze-words';
 import { usePassageToggle } from '../question/use-passage-toggle';
-import { LeaveGuard } from './leave-guard';
-import { StrikeHint } from './strike-hint';
-import { GridSheet, SubmitSheet } from './test-sheets';
-import { usePlayer, type PlayedSession, type Player } from './use-player';
 
 function TimeWarning({ sessionId }: { sessionId: string }) {
   useAnnouncement(
@@ -41,7 +41,11 @@ function TestHeader({ player: { session, question } }: { player: Player }) {
   const navigation = useAppNavigation();
   return (
     <>
-      <TopBar exit="close" onExit={() => navigation.goBack()} actions={<QuestionActions question={question} isRevealed={false} />}>
+      <TopBar
+        exit="close"
+        onExit={() => navigation.goBack()}
+        actions={<QuestionActions question={question} isRevealed={false} />}
+      >
         <TestTimer sessionId={session.id} />
       </TopBar>
       <Content>
@@ -51,8 +55,13 @@ function TestHeader({ player: { session, question } }: { player: Player }) {
   );
 }
 
-function DraftActions({ player: { session, question, item, sendEvent, inputHandlers } }: { player: Player }) {
-  const clearDraft = () => sendEvent({ type: 'drafted', itemIndex: session.currentIndex, draft: null });
+function DraftActions({
+  player: { session, question, item, sendEvent, inputHandlers },
+}: {
+  player: Player;
+}) {
+  const clearDraft = () =>
+    sendEvent({ type: 'drafted', itemIndex: session.currentIndex, draft: null });
   if (item.draft !== null) {
     return (
       <Content paddingVertical="sm">
@@ -66,7 +75,12 @@ function DraftActions({ player: { session, question, item, sendEvent, inputHandl
   if (question.type !== 'order') return question.type === 'single' && <StrikeHint />;
   return (
     <Content paddingVertical="sm">
-      <Button variant="secondary" isCompact label="Submit this order" onPress={() => inputHandlers.onDraft(getShownOrder(question, null))} />
+      <Button
+        variant="secondary"
+        isCompact
+        label="Submit this order"
+        onPress={() => inputHandlers.onDraft(getShownOrder(question, null))}
+      />
     </Content>
   );
 }
@@ -77,14 +91,31 @@ interface TestFooterProps {
   onFinish: () => void;
 }
 
-function TestFooter({ player: { session, item, isLastItem, moveTo, sendEvent }, onOpenGrid, onFinish }: TestFooterProps) {
+function TestFooter({
+  player: { session, item, isLastItem, moveTo, sendEvent },
+  onOpenGrid,
+  onFinish,
+}: TestFooterProps) {
   const { isNarrow, isLargeText } = useTheme();
   const { currentIndex: itemIndex } = session;
   return (
     <Footer>
       <Row gap="sm">
-        <Button variant="secondary" isIconOnly icon="arrow-left" label="Previous question" isDisabled={itemIndex === 0} onPress={() => moveTo(itemIndex - 1)} />
-        <Button variant="secondary" isIconOnly icon="layout-grid" label="All questions" onPress={onOpenGrid} />
+        <Button
+          variant="secondary"
+          isIconOnly
+          icon="arrow-left"
+          label="Previous question"
+          isDisabled={itemIndex === 0}
+          onPress={() => moveTo(itemIndex - 1)}
+        />
+        <Button
+          variant="secondary"
+          isIconOnly
+          icon="layout-grid"
+          label="All questions"
+          onPress={onOpenGrid}
+        />
         <Button
           variant={item.isMarked ? 'warning' : 'secondary'}
           isIconOnly={isNarrow || isLargeText}
@@ -93,7 +124,10 @@ function TestFooter({ player: { session, item, isLastItem, moveTo, sendEvent }, 
           onPress={() => sendEvent({ type: 'markToggled', itemIndex })}
         />
         <Stack fill>
-          <Button label={isLastItem ? 'Finish' : 'Next'} onPress={isLastItem ? onFinish : () => moveTo(itemIndex + 1)} />
+          <Button
+            label={isLastItem ? 'Finish' : 'Next'}
+            onPress={isLastItem ? onFinish : () => moveTo(itemIndex + 1)}
+          />
         </Stack>
       </Row>
     </Footer>
@@ -137,7 +171,13 @@ export function TestPlayer({ session }: { session: PlayedSession }) {
     <Screen
       scrolls={false}
       header={<TestHeader player={player} />}
-      footer={<TestFooter player={player} onOpenGrid={() => setSheet('grid')} onFinish={() => setSheet('submit')} />}
+      footer={
+        <TestFooter
+          player={player}
+          onOpenGrid={() => setSheet('grid')}
+          onFinish={() => setSheet('submit')}
+        />
+      }
     >
       <QuestionView
         question={question}
@@ -149,7 +189,9 @@ export function TestPlayer({ session }: { session: PlayedSession }) {
         clozeWords={clozeWords}
       />
       {shownSheet === 'grid' && <GridSheet {...sheetProps} onFinish={() => setSheet('submit')} />}
-      {shownSheet === 'submit' && <SubmitSheet {...sheetProps} onFinish={() => sendEvent({ type: 'submitted' })} />}
+      {shownSheet === 'submit' && (
+        <SubmitSheet {...sheetProps} onFinish={() => sendEvent({ type: 'submitted' })} />
+      )}
       <LeaveGuard player={player} />
       <TimeWarning sessionId={session.id} />
     </Screen>

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { TIMED_MODE_NOUNS } from './leave-guard';
+import { FlagBadge, QuestionGrid } from './question-grid';
+import type { PlayedSession } from './use-player';
 import { TestTimer, useRemainingMs } from '../../../common/test-timer';
 import { isCompleteAnswer } from '../../../domain/answer';
 import { countAnswered } from '../../../domain/session';
@@ -9,9 +12,6 @@ import { formatDuration } from '../../../ui/format';
 import { Disc, Divider, Row, Stack } from '../../../ui/layout';
 import { Statistics } from '../../../ui/statistics';
 import { Caption, Heading, Text } from '../../../ui/text';
-import { TIMED_MODE_NOUNS } from './leave-guard';
-import { FlagBadge, QuestionGrid } from './question-grid';
-import type { PlayedSession } from './use-player';
 
 interface TestSheetProps {
   session: PlayedSession;
@@ -72,12 +72,22 @@ export function GridSheet({ session, onSelect, onFinish, onClose }: TestSheetPro
   );
 }
 
-function SubmitPrompt({ sessionId, noun, isComplete }: { sessionId: string; noun: string; isComplete: boolean }) {
+function SubmitPrompt({
+  sessionId,
+  noun,
+  isComplete,
+}: {
+  sessionId: string;
+  noun: string;
+  isComplete: boolean;
+}) {
   const timeLeft = formatDuration(useRemainingMs(sessionId));
   const advice = isComplete
     ? 'You cannot change your answers after submitting.'
     : 'Unanswered questions count as wrong, and guessing costs nothing.';
-  return <SheetPrompt title={`Submit your ${noun}?`} message={`You still have ${timeLeft}. ${advice}`} />;
+  return (
+    <SheetPrompt title={`Submit your ${noun}?`} message={`You still have ${timeLeft}. ${advice}`} />
+  );
 }
 
 export function SubmitSheet({ session, onSelect, onFinish, onClose }: TestSheetProps) {
@@ -107,7 +117,11 @@ export function SubmitSheet({ session, onSelect, onFinish, onClose }: TestSheetP
           <Divider />
           <Stack gap="xs">
             <Text variant="labelMedium">Go to unanswered</Text>
-            <QuestionGrid items={session.items} isShown={({ draft }) => !isCompleteAnswer(draft)} onSelect={onSelect} />
+            <QuestionGrid
+              items={session.items}
+              isShown={({ draft }) => !isCompleteAnswer(draft)}
+              onSelect={onSelect}
+            />
           </Stack>
         </>
       )}

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { FailureReason, FeedbackCard, Reason } from './feedback-card';
+import { spellOut } from './question-speech';
 import type { Answer } from '../../../domain/answer';
 import { getItemAt } from '../../../domain/collections';
 import {
@@ -12,8 +14,6 @@ import { LinkButton } from '../../../ui/button';
 import { Card, Stack } from '../../../ui/layout';
 import { RichText } from '../../../ui/rich-text';
 import { Text } from '../../../ui/text';
-import { FailureReason, FeedbackCard, Reason } from './feedback-card';
-import { spellOut } from './question-speech';
 
 interface JudgedOption {
   label: string;
@@ -31,14 +31,12 @@ function judgeOptions(question: SingleQuestion | TwoBlankQuestion, answer: Answe
       ? [[question.options], [question.optionNotes]]
       : [question.blankOptions, question.blankNotes];
   return optionGroups.map((options, groupIndex) =>
-    options.map(
-      (text, optionIndex): JudgedOption => ({
-        label: question.type === 'single' ? getOptionLetter(optionIndex) : `Blank ${groupIndex + 1}`,
-        text: spellOut(text),
-        note: getItemAt(noteGroups, groupIndex)[optionIndex] ?? null,
-        isChosen: chosenOptions[groupIndex] === optionIndex,
-      }),
-    ),
+    options.map((text, optionIndex): JudgedOption => ({
+      label: question.type === 'single' ? getOptionLetter(optionIndex) : `Blank ${groupIndex + 1}`,
+      text: spellOut(text),
+      note: getItemAt(noteGroups, groupIndex)[optionIndex] ?? null,
+      isChosen: chosenOptions[groupIndex] === optionIndex,
+    })),
   );
 }
 
@@ -49,7 +47,11 @@ function ChoiceCards({ options, children }: { options: JudgedOption[]; children:
   return (
     <>
       {chosen?.note && (
-        <FeedbackCard outcome="wrong" label={`${chosen.label} · Your answer`} optionText={chosen.text}>
+        <FeedbackCard
+          outcome="wrong"
+          label={`${chosen.label} · Your answer`}
+          optionText={chosen.text}
+        >
           <FailureReason note={chosen.note} />
         </FeedbackCard>
       )}
@@ -121,7 +123,9 @@ export function ChoiceFeedback({ question, answer }: ChoiceFeedbackProps) {
           {groupIndex === optionGroups.length - 1 ? reasons : null}
         </ChoiceCards>
       ))}
-      <OtherOptions options={optionGroups.flat().filter(({ note, isChosen }) => note && !isChosen)} />
+      <OtherOptions
+        options={optionGroups.flat().filter(({ note, isChosen }) => note && !isChosen)}
+      />
     </Stack>
   );
 }

@@ -1,13 +1,13 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { BlankText, type BlankFill } from './blank-text';
+import { PassageHeader } from './passage-header';
 import { createRange, sumBy } from '../../../domain/collections';
 import type { Passage } from '../../../domain/content';
 import { BLANK } from '../../../domain/markup';
 import { splitSentences } from '../../../domain/question-text';
 import { CONTENT_STYLE, Divider, Stack } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
-import { BlankText, type BlankFill } from './blank-text';
-import { PassageHeader } from './passage-header';
 
 const MAX_WINDOW_SHARE = 0.3;
 
@@ -48,16 +48,29 @@ export function ClozeSentence({ passage, fills }: ClozeProps) {
   const sentence = distributeFills(splitSentences(passage.body), fills).find((part) =>
     part.fills.some(({ tone }) => tone !== 'other'),
   );
-  return sentence && <BlankText variant="readingLarge" text={sentence.text.trim()} fills={sentence.fills} />;
+  return (
+    sentence && (
+      <BlankText variant="readingLarge" text={sentence.text.trim()} fills={sentence.fills} />
+    )
+  );
 }
 
 /** Scrolls apart from the question, so that it keeps its position from one blank to the next. */
-export function ClozePanel({ passage, fills, isOpen, onToggle }: ClozeProps & { isOpen: boolean; onToggle: () => void }) {
+export function ClozePanel({
+  passage,
+  fills,
+  isOpen,
+  onToggle,
+}: ClozeProps & { isOpen: boolean; onToggle: () => void }) {
   const { height } = useWindowDimensions();
   return (
     <Stack background="surface">
       <Divider />
-      <ScrollView aria-label="Passage" persistentScrollbar style={{ maxHeight: height * MAX_WINDOW_SHARE + 56 }}>
+      <ScrollView
+        aria-label="Passage"
+        persistentScrollbar
+        style={{ maxHeight: height * MAX_WINDOW_SHARE + 56 }}
+      >
         <PassageHeader
           title={passage.title}
           caption={isOpen ? 'Scroll to read the whole passage' : 'Passage hidden'}

@@ -3,7 +3,13 @@ import { Disc } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 
-export function LetterMarker({ optionIndex, isSelected }: { optionIndex: number; isSelected?: boolean }) {
+export function LetterMarker({
+  optionIndex,
+  isSelected,
+}: {
+  optionIndex: number;
+  isSelected?: boolean;
+}) {
   const { isLargeText } = useTheme();
   return (
     <Disc

@@ -1,3 +1,5 @@
+import { FeedbackCard, Reason } from './feedback-card';
+import { formatOrder } from './order-input';
 import { findBrokenLinks, gradeAnswer } from '../../../domain/answer';
 import { getItemAt } from '../../../domain/collections';
 import { getOptionLetter, type OrderQuestion } from '../../../domain/content';
@@ -6,8 +8,6 @@ import { Row, Stack } from '../../../ui/layout';
 import { RichText } from '../../../ui/rich-text';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
-import { FeedbackCard, Reason } from './feedback-card';
-import { formatOrder } from './order-input';
 
 function PositionChip({ sentenceIndex, isCorrect }: { sentenceIndex: number; isCorrect: boolean }) {
   const letter = getOptionLetter(sentenceIndex);
@@ -29,11 +29,20 @@ function PositionChip({ sentenceIndex, isCorrect }: { sentenceIndex: number; isC
   );
 }
 
-export function OrderFeedback({ question, order }: { question: OrderQuestion; order: number[] | null }) {
+export function OrderFeedback({
+  question,
+  order,
+}: {
+  question: OrderQuestion;
+  order: number[] | null;
+}) {
   const { correct, options, links, explanation } = question;
   const wrongOrder = order && !gradeAnswer(question, order) ? order : null;
   const describeLink = (linkIndex: number) =>
-    `*${correct.slice(linkIndex, linkIndex + 2).map(getOptionLetter).join(' then ')}:* ${links[linkIndex]}`;
+    `*${correct
+      .slice(linkIndex, linkIndex + 2)
+      .map(getOptionLetter)
+      .join(' then ')}:* ${links[linkIndex]}`;
   const brokenLinks = wrongOrder ? findBrokenLinks(correct, wrongOrder) : [];
   const otherLinks = links.map((_, index) => index).filter((index) => !brokenLinks.includes(index));
 
@@ -44,7 +53,11 @@ export function OrderFeedback({ question, order }: { question: OrderQuestion; or
           <Text variant="labelMedium">Your order</Text>
           <Row wrap gap="xs" style={{ flexShrink: 1 }}>
             {wrongOrder.map((sentenceIndex, position) => (
-              <PositionChip key={sentenceIndex} sentenceIndex={sentenceIndex} isCorrect={correct[position] === sentenceIndex} />
+              <PositionChip
+                key={sentenceIndex}
+                sentenceIndex={sentenceIndex}
+                isCorrect={correct[position] === sentenceIndex}
+              />
             ))}
           </Row>
         </Row>
@@ -58,9 +71,16 @@ export function OrderFeedback({ question, order }: { question: OrderQuestion; or
         ))}
       </FeedbackCard>
       {wrongOrder && (
-        <Reason title="Why your order fails" tag="Broken link" text={brokenLinks.map(describeLink).join('\n')} />
+        <Reason
+          title="Why your order fails"
+          tag="Broken link"
+          text={brokenLinks.map(describeLink).join('\n')}
+        />
       )}
-      <Reason title="Why this order works" text={[explanation, ...otherLinks.map(describeLink)].join('\n')} />
+      <Reason
+        title="Why this order works"
+        text={[explanation, ...otherLinks.map(describeLink)].join('\n')}
+      />
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import { OrderItem } from './order-item';
 import { useServices } from '../../../common/services-context';
 import { isCompleteAnswer, type Draft } from '../../../domain/answer';
 import { createRange, getItemAt } from '../../../domain/collections';
@@ -9,10 +10,11 @@ import { announceMessage } from '../../../ui/announce';
 import { Content, Stack } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
 import { BORDER_WIDTH, SPACING } from '../../../ui/tokens';
-import { OrderItem } from './order-item';
 
 export function getShownOrder(question: OrderQuestion, draft: Draft | null): number[] {
-  return isCompleteAnswer(draft) && Array.isArray(draft) ? draft : createRange(question.options.length);
+  return isCompleteAnswer(draft) && Array.isArray(draft)
+    ? draft
+    : createRange(question.options.length);
 }
 
 export function formatOrder(order: number[]): string {
@@ -24,7 +26,12 @@ function DropTarget() {
   const outline = { borderWidth: BORDER_WIDTH.control, borderColor: colors.selected };
   return (
     <Content fill paddingVertical="xs">
-      <Stack fill radius="md" background="selectedContainer" style={[outline, { borderStyle: 'dashed' }]} />
+      <Stack
+        fill
+        radius="md"
+        background="selectedContainer"
+        style={[outline, { borderStyle: 'dashed' }]}
+      />
     </Content>
   );
 }
@@ -47,7 +54,9 @@ export function OrderInput({ question, draft, onChange, header, footer }: OrderI
     newOrder.splice(targetPosition, 0, sentenceIndex);
     onChange(newOrder);
     const letters = newOrder.map(getOptionLetter).join(', ');
-    announceMessage(`${getOptionLetter(sentenceIndex)} is now number ${targetPosition + 1}. Order: ${letters}`);
+    announceMessage(
+      `${getOptionLetter(sentenceIndex)} is now number ${targetPosition + 1}. Order: ${letters}`,
+    );
   };
 
   return (

@@ -57,7 +57,10 @@ export function OrderItem(props: OrderItemProps) {
           </Text>
         </Row>
       </Touchable>
-      <Stack justify="center" style={{ borderLeftWidth: BORDER_WIDTH.default, borderColor: colors.border }}>
+      <Stack
+        justify="center"
+        style={{ borderLeftWidth: BORDER_WIDTH.default, borderColor: colors.border }}
+      >
         <IconButton
           icon="chevron-up"
           label={`Move sentence ${letter} up`}

@@ -1,3 +1,4 @@
+import { getQuestionSpeech } from './question-speech';
 import { ReadAloudButton } from '../../../common/read-aloud';
 import { useSection } from '../../../common/section-label';
 import type { Question } from '../../../domain/content';
@@ -5,7 +6,6 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { toggleBookmark } from '../../../store/study-thunks';
 import { IconButton } from '../../../ui/button';
 import type { ColorToken } from '../../../ui/colors';
-import { getQuestionSpeech } from './question-speech';
 
 interface QuestionActionsProps {
   question: Question;

@@ -1,3 +1,4 @@
+import { BlankText, type BlankFill } from './blank-text';
 import { useSection } from '../../../common/section-label';
 import type { Draft } from '../../../domain/answer';
 import type { Question } from '../../../domain/content';
@@ -7,7 +8,6 @@ import { Stack } from '../../../ui/layout';
 import { LabelledLine, Paragraphs } from '../../../ui/paragraphs';
 import { RichText } from '../../../ui/rich-text';
 import { Caption } from '../../../ui/text';
-import { BlankText, type BlankFill } from './blank-text';
 
 /** Analogies and single words are set as a headline. */
 const HEADLINE_MAX_WORD_COUNT = 4;

@@ -3,7 +3,9 @@ import { listOptionGroups } from '../../../domain/question-text';
 
 function listOptionLines(question: Question): string[] {
   if (question.type === 'two_blank') {
-    return question.blankOptions.map((options, index) => `Blank ${index + 1}: ${options.join(', ')}.`);
+    return question.blankOptions.map(
+      (options, index) => `Blank ${index + 1}: ${options.join(', ')}.`,
+    );
   }
   return question.options.map((option, index) => `${getOptionLetter(index)}. ${spellOut(option)}`);
 }
@@ -18,7 +20,9 @@ function describeKey(question: Question): string {
     return `The correct order is ${question.correct.map(getOptionLetter).join(', ')}.`;
   }
   const optionGroups = listOptionGroups(question);
-  const keys = [question.correct].flat().map((option, group) => optionGroups[group]?.[option] ?? '');
+  const keys = [question.correct]
+    .flat()
+    .map((option, group) => optionGroups[group]?.[option] ?? '');
   return `The correct answer is: ${keys.map(spellOut).join(', and ')}`;
 }
 

@@ -2,14 +2,6 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Draft } from '../../../domain/answer';
-import type { Question } from '../../../domain/content';
-import type { SessionItem } from '../../../domain/session';
-import { useAppSelector } from '../../../store/hooks';
-import { Appear } from '../../../ui/appear';
-import { Content } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
-import { SPACING } from '../../../ui/tokens';
 import { ChoiceFeedback } from './choice-feedback';
 import { ClozePanel, ClozeSentence, listClozeFills } from './cloze-panel';
 import { OrderFeedback } from './order-feedback';
@@ -19,6 +11,14 @@ import { ReadingPanel } from './reading-panel';
 import { SingleInput } from './single-input';
 import { TwoBlankInput } from './two-blank-input';
 import type { PassageToggle } from './use-passage-toggle';
+import type { Draft } from '../../../domain/answer';
+import type { Question } from '../../../domain/content';
+import type { SessionItem } from '../../../domain/session';
+import { useAppSelector } from '../../../store/hooks';
+import { Appear } from '../../../ui/appear';
+import { Content } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
 
 /** How much of the stem stays in view when feedback scrolls to the chosen option. */
 const FEEDBACK_SCROLL_MARGIN = 72;
@@ -49,11 +49,20 @@ function Feedback({ question, item }: Pick<QuestionViewProps, 'question' | 'item
   return <OrderFeedback question={question} order={Array.isArray(answer) ? answer : null} />;
 }
 
-function Options({ question, item, input }: Pick<QuestionViewProps, 'question' | 'item'> & { input: QuestionInput }) {
+function Options({
+  question,
+  item,
+  input,
+}: Pick<QuestionViewProps, 'question' | 'item'> & { input: QuestionInput }) {
   return (
     <>
       {question.type === 'single' && (
-        <SingleInput question={question} item={item} onSelect={input.onDraft} onToggleStrike={input.onToggleStrike} />
+        <SingleInput
+          question={question}
+          item={item}
+          onSelect={input.onDraft}
+          onToggleStrike={input.onToggleStrike}
+        />
       )}
       {question.type === 'two_blank' && (
         <TwoBlankInput question={question} draft={item.draft} onChange={input.onDraft} />
@@ -75,7 +84,9 @@ export function QuestionView(props: QuestionViewProps) {
     passage && blankIndex !== null
       ? { passage, fills: listClozeFills(passage, blankIndex, clozeWords, isRevealed) }
       : null;
-  const labelRow = <Content style={{ paddingVertical: SPACING.md, paddingTop: SPACING.xs }}>{label}</Content>;
+  const labelRow = (
+    <Content style={{ paddingVertical: SPACING.md, paddingTop: SPACING.xs }}>{label}</Content>
+  );
   const prompt = <QuestionPrompt question={question} draft={item.draft} isRevealed={isRevealed} />;
 
   const scrollToFeedback = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -98,16 +109,32 @@ export function QuestionView(props: QuestionViewProps) {
     );
     return (
       <Appear key={question.id} motion="step" style={{ flex: 1 }}>
-        <OrderInput question={question} draft={item.draft} onChange={input.onDraft} header={header} footer={input.footer} />
+        <OrderInput
+          question={question}
+          draft={item.draft}
+          onChange={input.onDraft}
+          header={header}
+          footer={input.footer}
+        />
       </Appear>
     );
   }
 
   return (
     <>
-      {cloze && <ClozePanel key={cloze.passage.id} {...cloze} isOpen={passageToggle.isOpen} onToggle={passageToggle.toggle} />}
+      {cloze && (
+        <ClozePanel
+          key={cloze.passage.id}
+          {...cloze}
+          isOpen={passageToggle.isOpen}
+          onToggle={passageToggle.toggle}
+        />
+      )}
       <Appear key={question.id} motion="step" style={{ flex: 1 }}>
-        <ScrollView ref={scrollRef} contentContainerStyle={{ paddingTop: cloze ? SPACING.sm : 0, paddingBottom: SPACING.lg }}>
+        <ScrollView
+          ref={scrollRef}
+          contentContainerStyle={{ paddingTop: cloze ? SPACING.sm : 0, paddingBottom: SPACING.lg }}
+        >
           {labelRow}
           {passage && !cloze && (
             <ReadingPanel
@@ -117,7 +144,10 @@ export function QuestionView(props: QuestionViewProps) {
               onToggle={passageToggle.toggle}
             />
           )}
-          <Content gap="md" style={{ paddingTop: passage && !cloze ? SPACING.lg : 0, paddingBottom: SPACING.lg }}>
+          <Content
+            gap="md"
+            style={{ paddingTop: passage && !cloze ? SPACING.lg : 0, paddingBottom: SPACING.lg }}
+          >
             {cloze && <ClozeSentence {...cloze} />}
             {prompt}
           </Content>

@@ -1,9 +1,9 @@
+import { PassageHeader } from './passage-header';
 import type { Passage } from '../../../domain/content';
 import { countWords } from '../../../domain/markup';
 import { Content, Divider, Stack } from '../../../ui/layout';
 import { RichText } from '../../../ui/rich-text';
 import { SPACING } from '../../../ui/tokens';
-import { PassageHeader } from './passage-header';
 
 const WORDS_PER_MINUTE = 200;
 
@@ -19,7 +19,9 @@ export function ReadingPanel({ passage, evidence, isOpen, onToggle }: ReadingPan
   const paragraphs = passage.body.split('\n');
   const evidenceIndex = evidence ? paragraphs.findIndex((text) => text.includes(evidence)) : -1;
   const shownParagraphs = paragraphs
-    .map((text, index) => (evidence && index === evidenceIndex ? text.split(evidence).join(`==${evidence}==`) : text))
+    .map((text, index) =>
+      evidence && index === evidenceIndex ? text.split(evidence).join(`==${evidence}==`) : text,
+    )
     .filter((_, index) => isOpen || index === evidenceIndex);
   const readingMinutes = Math.max(1, Math.round(countWords(passage.body) / WORDS_PER_MINUTE));
   const readingCaption = isOpen ? `Passage · ${readingMinutes} min read` : 'Passage hidden';

@@ -1,3 +1,5 @@
+import { LetterMarker } from './letter-marker';
+import { spellOut } from './question-speech';
 import { getOptionLetter, type SingleQuestion } from '../../../domain/content';
 import { stripMarkup } from '../../../domain/markup';
 import type { SessionItem } from '../../../domain/session';
@@ -8,8 +10,6 @@ import { RichText } from '../../../ui/rich-text';
 import { useTheme } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { LetterMarker } from './letter-marker';
-import { spellOut } from './question-speech';
 
 interface OptionButtonProps {
   optionIndex: number;

@@ -24,7 +24,13 @@ export function TwoBlankInput({ question, draft, onChange }: TwoBlankInputProps)
   return (
     <Stack gap="md" style={{ flexDirection: isStacked ? 'column' : 'row' }}>
       {question.blankOptions.map((options, blankIndex) => (
-        <Stack key={blankIndex} role="radiogroup" aria-label={`Blank ${blankIndex + 1}`} gap="sm" fill={!isStacked}>
+        <Stack
+          key={blankIndex}
+          role="radiogroup"
+          aria-label={`Blank ${blankIndex + 1}`}
+          gap="sm"
+          fill={!isStacked}
+        >
           <Text variant="labelMedium" color="textSecondary">
             Blank {blankIndex + 1}
           </Text>
@@ -33,7 +39,11 @@ export function TwoBlankInput({ question, draft, onChange }: TwoBlankInputProps)
               key={option}
               label={`Blank ${blankIndex + 1}: ${option}`}
               isSelected={choices[blankIndex] === optionIndex}
-              onPress={() => onChange(choices.map((choice, index) => (index === blankIndex ? optionIndex : choice)))}
+              onPress={() =>
+                onChange(
+                  choices.map((choice, index) => (index === blankIndex ? optionIndex : choice)),
+                )
+              }
             >
               <Row gap="sm">
                 <RadioMark isSelected={choices[blankIndex] === optionIndex} />

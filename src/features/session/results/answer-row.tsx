@@ -19,10 +19,14 @@ interface AnswerRowProps {
 export function AnswerRow({ item, index, onPress }: AnswerRowProps) {
   const question = useAppSelector(({ sessions }) => sessions.questions[item.questionId]);
   const passage = useAppSelector(({ sessions }) => sessions.passages[question?.passageId ?? '']);
-  const section = useAppSelector(({ sections }) => sections.find(({ id }) => id === question?.sectionId));
+  const section = useAppSelector(({ sections }) =>
+    sections.find(({ id }) => id === question?.sectionId),
+  );
   const outcome = getOutcome(item);
   const timeTaken = item.attempt && formatMinutes(item.timeMs);
-  const summary = [index + 1, section?.title, OUTCOME_LABELS[outcome], timeTaken].filter(Boolean).join(' · ');
+  const summary = [index + 1, section?.title, OUTCOME_LABELS[outcome], timeTaken]
+    .filter(Boolean)
+    .join(' · ');
   const preview = question ? getQuestionPreview(question, passage?.title) : RETIRED_MESSAGE;
 
   return (

@@ -18,7 +18,9 @@ export function BadgeSheet() {
   const { device } = useServices();
   const { data: badges = [] } = useListEarnedBadgesQuery();
   const [dismissedIds, setDismissedIds] = useState<BadgeId[]>([]);
-  const [badge, nextBadge] = badges.filter(({ id, isSeen }) => !isSeen && !dismissedIds.includes(id));
+  const [badge, nextBadge] = badges.filter(
+    ({ id, isSeen }) => !isSeen && !dismissedIds.includes(id),
+  );
   const badgeId = badge?.id;
 
   useEffect(() => {
@@ -31,7 +33,10 @@ export function BadgeSheet() {
     dispatch(dismissBadge(badgeId));
   };
   return (
-    <BottomSheet onClose={dismiss} actions={<Button label={nextBadge ? 'Next badge' : 'See my results'} onPress={dismiss} />}>
+    <BottomSheet
+      onClose={dismiss}
+      actions={<Button label={nextBadge ? 'Next badge' : 'See my results'} onPress={dismiss} />}
+    >
       <Stack align="center" gap="lg" paddingVertical="md">
         <Appear key={badgeId} motion="reward">
           <Artwork name={`badge-${badgeId}`} width={144} />

@@ -16,9 +16,19 @@ interface OutcomeGridProps {
 }
 
 /** Decorative: the score and the list of answers give the same facts as text. */
-export function OutcomeGrid({ items, columnCount, cellSize, isAnimated, showsPoints }: OutcomeGridProps) {
+export function OutcomeGrid({
+  items,
+  columnCount,
+  cellSize,
+  isAnimated,
+  showsPoints,
+}: OutcomeGridProps) {
   return (
-    <Row aria-hidden wrap style={{ gap: CELL_GAP, width: columnCount * (cellSize + CELL_GAP) - CELL_GAP + 1 }}>
+    <Row
+      aria-hidden
+      wrap
+      style={{ gap: CELL_GAP, width: columnCount * (cellSize + CELL_GAP) - CELL_GAP + 1 }}
+    >
       {items.map((item, index) => {
         const cell = (
           <Stack key={item.questionId} align="center" gap="xs" style={{ width: cellSize }}>
@@ -32,7 +42,11 @@ export function OutcomeGrid({ items, columnCount, cellSize, isAnimated, showsPoi
         );
         if (!isAnimated) return cell;
         return (
-          <Appear key={item.questionId} motion="outcome" delayMs={(index / items.length) * FILL_DURATION_MS}>
+          <Appear
+            key={item.questionId}
+            motion="outcome"
+            delayMs={(index / items.length) * FILL_DURATION_MS}
+          >
             {cell}
           </Appear>
         );

@@ -1,3 +1,4 @@
+import { RETIRED_MESSAGE } from './answer-row';
 import type { ScreenProps } from '../../../common/routes';
 import { BackBar, Screen } from '../../../common/screen';
 import { SectionLabel } from '../../../common/section-label';
@@ -17,7 +18,6 @@ import { QuestionActions } from '../question/question-actions';
 import { QuestionView } from '../question/question-view';
 import { useClozeWords } from '../question/use-cloze-words';
 import { usePassageToggle } from '../question/use-passage-toggle';
-import { RETIRED_MESSAGE } from './answer-row';
 
 function getNotice(question: Question, item: SessionItem): string | null {
   const answer = item.attempt?.answer ?? null;
@@ -27,7 +27,15 @@ function getNotice(question: Question, item: SessionItem): string | null {
     : 'This question has been corrected since you answered it. Your score is unchanged.';
 }
 
-function ExplainedItem({ question, item, items }: { question: Question; item: SessionItem; items: SessionItem[] }) {
+function ExplainedItem({
+  question,
+  item,
+  items,
+}: {
+  question: Question;
+  item: SessionItem;
+  items: SessionItem[];
+}) {
   const passageToggle = usePassageToggle(question, true);
   const clozeWords = useClozeWords(question.passageId, items, true);
   const notice = getNotice(question, item);
@@ -35,12 +43,23 @@ function ExplainedItem({ question, item, items }: { question: Question; item: Se
   const isAnswered = (item.attempt?.answer ?? null) !== null;
   const label = (
     <Stack gap="md">
-      <SectionLabel sectionId={question.sectionId} detail={isAnswered ? `Answered in ${timeTaken}` : `${timeTaken} spent`} />
+      <SectionLabel
+        sectionId={question.sectionId}
+        detail={isAnswered ? `Answered in ${timeTaken}` : `${timeTaken} spent`}
+      />
       {notice && <Notice tone="warning" icon="circle-alert" message={notice} />}
     </Stack>
   );
   return (
-    <QuestionView question={question} item={item} label={label} input={null} scrollsToFeedback={false} passageToggle={passageToggle} clozeWords={clozeWords} />
+    <QuestionView
+      question={question}
+      item={item}
+      label={label}
+      input={null}
+      scrollsToFeedback={false}
+      passageToggle={passageToggle}
+      clozeWords={clozeWords}
+    />
   );
 }
 
@@ -49,7 +68,9 @@ export function ResultItemScreen({ navigation, route: { params } }: ScreenProps<
   const items = useAppSelector(({ sessions }) => sessions.byId[sessionId]?.items);
   const item = items?.[itemIndex];
   const question = useAppSelector(({ sessions }) => sessions.questions[item?.questionId ?? '']);
-  const isWithheld = useAppSelector((state) => selectRunningTest(state)?.items.some(({ questionId }) => questionId === question?.id));
+  const isWithheld = useAppSelector((state) =>
+    selectRunningTest(state)?.items.some(({ questionId }) => questionId === question?.id),
+  );
   if (!items || !item) return null;
 
   const isLast = itemIndex === items.length - 1;
@@ -67,15 +88,33 @@ export function ResultItemScreen({ navigation, route: { params } }: ScreenProps<
       footer={
         <Footer>
           <ButtonPair isEqual>
-            <Button variant="secondary" label="Previous" isDisabled={itemIndex === 0} onPress={() => moveBy(-1)} />
-            <Button label={isLast ? 'Back to results' : 'Next'} onPress={() => (isLast ? navigation.goBack() : moveBy(1))} />
+            <Button
+              variant="secondary"
+              label="Previous"
+              isDisabled={itemIndex === 0}
+              onPress={() => moveBy(-1)}
+            />
+            <Button
+              label={isLast ? 'Back to results' : 'Next'}
+              onPress={() => (isLast ? navigation.goBack() : moveBy(1))}
+            />
           </ButtonPair>
         </Footer>
       }
     >
-      {!question && <EmptyState artwork="empty-search" title={RETIRED_MESSAGE} message="It is no longer in the app. Your score is unchanged." />}
+      {!question && (
+        <EmptyState
+          artwork="empty-search"
+          title={RETIRED_MESSAGE}
+          message="It is no longer in the app. Your score is unchanged."
+        />
+      )}
       {question && isWithheld && (
-        <EmptyState artwork="empty-search" title="Hidden for now" message="This question is in the test that you are taking. It opens again when you submit." />
+        <EmptyState
+          artwork="empty-search"
+          title="Hidden for now"
+          message="This question is in the test that you are taking. It opens again when you submit."
+        />
       )}
       {question && !isWithheld && <ExplainedItem question={question} item={item} items={items} />}
     </Screen>

@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 import { FlatList } from 'react-native';
 
+import { AnswerRow } from './answer-row';
+import { BadgeSheet } from './badge-sheet';
+import { ScoreHeader } from './score-header';
+import { SectionBreakdown } from './section-breakdown';
+import { ShareCapture } from './share-capture';
 import { useAppNavigation, type ScreenProps } from '../../../common/routes';
 import { BackBar, EMPHASIS_TOP, Screen } from '../../../common/screen';
 import { useSessionLauncher } from '../../../common/use-session-launcher';
@@ -17,11 +22,6 @@ import { Content, Stack } from '../../../ui/layout';
 import { Heading } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
-import { AnswerRow } from './answer-row';
-import { BadgeSheet } from './badge-sheet';
-import { ScoreHeader } from './score-header';
-import { SectionBreakdown } from './section-breakdown';
-import { ShareCapture } from './share-capture';
 
 type Filter = Outcome | 'all';
 
@@ -35,20 +35,34 @@ const FILTERS: { value: Filter; title: string }[] = [
 const SCORE_SCROLL_OFFSET = 220;
 
 function listMatches({ items }: Session, filter: Filter) {
-  return items.map((item, index) => ({ item, index })).filter(({ item }) => filter === 'all' || getOutcome(item) === filter);
+  return items
+    .map((item, index) => ({ item, index }))
+    .filter(({ item }) => filter === 'all' || getOutcome(item) === filter);
 }
 
 function ResultsFooter({ session: { items }, onShare }: { session: Session; onShare: () => void }) {
   const navigation = useAppNavigation();
   const { isNarrow, isLargeText } = useTheme();
   const { launchSession } = useSessionLauncher('replace');
-  const questionIds = items.filter(({ attempt }) => !attempt?.isCorrect).map(({ questionId }) => questionId);
+  const questionIds = items
+    .filter(({ attempt }) => !attempt?.isCorrect)
+    .map(({ questionId }) => questionId);
   return (
     <Footer>
       <ButtonPair>
-        <Button variant="secondary" icon={isNarrow && !isLargeText ? undefined : 'share-2'} label="Share" onPress={onShare} />
+        <Button
+          variant="secondary"
+          icon={isNarrow && !isLargeText ? undefined : 'share-2'}
+          label="Share"
+          onPress={onShare}
+        />
         {questionIds.length > 0 ? (
-          <Button label="Retry wrong answers" onPress={() => launchSession({ kind: 'review', questionIds, questionLimit: questionIds.length })} />
+          <Button
+            label="Retry wrong answers"
+            onPress={() =>
+              launchSession({ kind: 'review', questionIds, questionLimit: questionIds.length })
+            }
+          />
         ) : (
           <Button label="Done" onPress={() => navigation.goBack()} />
         )}
@@ -70,14 +84,24 @@ function Results({ session }: { session: Session }) {
     return length > 0 ? { value, label: `${title} ${length}` } : [];
   });
   const topBar = isScoreHidden ? (
-    <BackBar exit="close" title={`${correctCount}/${items.length} · ${getPercentage(correctCount, items.length)}%`} />
+    <BackBar
+      exit="close"
+      title={`${correctCount}/${items.length} · ${getPercentage(correctCount, items.length)}%`}
+    />
   ) : (
-    <BackBar exit="close" title={`${MODE_TITLES[session.mode]} results`} titleVariant="button" color="onEmphasis" />
+    <BackBar
+      exit="close"
+      title={`${MODE_TITLES[session.mode]} results`}
+      titleVariant="button"
+      color="onEmphasis"
+    />
   );
 
   return (
     <Stack fill>
-      {isSharing && <ShareCapture session={session} streak={streak} onDone={() => setIsSharing(false)} />}
+      {isSharing && (
+        <ShareCapture session={session} streak={streak} onDone={() => setIsSharing(false)} />
+      )}
       <Screen
         scrolls={false}
         top={isScoreHidden ? undefined : EMPHASIS_TOP}
@@ -90,7 +114,9 @@ function Results({ session }: { session: Session }) {
           initialNumToRender={4}
           bounces={false}
           scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => setIsScoreHidden(nativeEvent.contentOffset.y > SCORE_SCROLL_OFFSET)}
+          onScroll={({ nativeEvent }) =>
+            setIsScoreHidden(nativeEvent.contentOffset.y > SCORE_SCROLL_OFFSET)
+          }
           ListHeaderComponent={
             <>
               <ScoreHeader session={session} />
@@ -98,13 +124,24 @@ function Results({ session }: { session: Session }) {
                 <SectionBreakdown items={items} />
                 <Stack gap="xs">
                   <Heading>Your answers</Heading>
-                  <ChipGroup label="Filter answers" options={filterOptions} value={filter} onChange={setFilter} />
+                  <ChipGroup
+                    label="Filter answers"
+                    options={filterOptions}
+                    value={filter}
+                    onChange={setFilter}
+                  />
                 </Stack>
               </Content>
             </>
           }
           renderItem={({ item: { item, index } }) => (
-            <AnswerRow item={item} index={index} onPress={() => navigation.navigate('ResultItem', { sessionId: session.id, itemIndex: index })} />
+            <AnswerRow
+              item={item}
+              index={index}
+              onPress={() =>
+                navigation.navigate('ResultItem', { sessionId: session.id, itemIndex: index })
+              }
+            />
           )}
         />
         <BadgeSheet />
@@ -113,10 +150,16 @@ function Results({ session }: { session: Session }) {
   );
 }
 
-export function ResultsScreen({ route: { params: { sessionId } } }: ScreenProps<'Results'>) {
+export function ResultsScreen({
+  route: {
+    params: { sessionId },
+  },
+}: ScreenProps<'Results'>) {
   const dispatch = useAppDispatch();
   const session = useAppSelector(({ sessions }) => sessions.byId[sessionId]);
-  const hasExpiryToast = useAppSelector(({ toast: { toast } }) => toast?.kind === 'test_expired' && toast.sessionId === sessionId);
+  const hasExpiryToast = useAppSelector(
+    ({ toast: { toast } }) => toast?.kind === 'test_expired' && toast.sessionId === sessionId,
+  );
   // The header already says that time ran out.
   useEffect(() => {
     if (hasExpiryToast) dispatch(toastDismissed());

@@ -1,12 +1,19 @@
+import { ScoreBlock } from './score-block';
 import { getPercentage } from '../../../domain/accuracy';
-import { countCorrect, getOutcome, getTimeUsedMs, hasTestExpired, sumPoints, type Session } from '../../../domain/session';
+import {
+  countCorrect,
+  getOutcome,
+  getTimeUsedMs,
+  hasTestExpired,
+  sumPoints,
+  type Session,
+} from '../../../domain/session';
 import { useGetBestChallengePointsQuery } from '../../../store/api';
 import { formatMinutes } from '../../../ui/format';
 import { Divider, EmphasisHeader } from '../../../ui/layout';
 import { Statistics } from '../../../ui/statistics';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
-import { ScoreBlock } from './score-block';
 
 function describeScore(session: Session): string {
   if (hasTestExpired(session)) return 'Time ran out, so the test was submitted for you.';
@@ -14,7 +21,7 @@ function describeScore(session: Session): string {
   const wrongCount = outcomes.filter((outcome) => outcome === 'wrong').length;
   const unansweredCount = outcomes.filter((outcome) => outcome === 'unanswered').length;
   if (unansweredCount > 0) return `${wrongCount} wrong and ${unansweredCount} unanswered.`;
-  return wrongCount === 0 ? 'Every answer correct.' : `${wrongCount} wrong, added to My Mistakes.`;
+  return wrongCount === 0 ? 'Every answer correct.' : `${wrongCount} wrong,\nnow in My Mistakes.`;
 }
 
 function PersonalBest({ session }: { session: Session }) {
@@ -39,12 +46,20 @@ export function ScoreHeader({ session }: { session: Session }) {
   const statistics =
     mode === 'challenge'
       ? [{ value: `${correctCount}/${items.length}`, label: 'score' }, percentage, timeUsed]
-      : [percentage, timeUsed, { value: formatMinutes(timeUsedMs / items.length), label: 'per question' }];
+      : [
+          percentage,
+          timeUsed,
+          { value: formatMinutes(timeUsedMs / items.length), label: 'per question' },
+        ];
 
   return (
     <EmphasisHeader gap="lg">
       <ScoreBlock session={session} wideCellSize={isNarrow ? 23 : 28} isAnimated>
-        {mode === 'challenge' ? <PersonalBest session={session} /> : <Text color="onEmphasisSecondary">{describeScore(session)}</Text>}
+        {mode === 'challenge' ? (
+          <PersonalBest session={session} />
+        ) : (
+          <Text color="onEmphasisSecondary">{describeScore(session)}</Text>
+        )}
       </ScoreBlock>
       <Divider color="trackOnEmphasis" />
       <Statistics items={statistics} isOnEmphasis />

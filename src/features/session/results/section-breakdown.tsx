@@ -40,7 +40,11 @@ function GroupScore({ group, scores }: { group: SectionGroup; scores: SectionSco
         </Row>
         <ProgressBar share={correctCount / itemCount} color={color} height={5} />
       </Stack>
-      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={onlySection ? 'transparent' : 'textSecondary'} size={20} />
+      <Icon
+        name={isOpen ? 'chevron-up' : 'chevron-down'}
+        color={onlySection ? 'transparent' : 'textSecondary'}
+        size={20}
+      />
     </Row>
   );
   if (onlySection) {
@@ -57,7 +61,13 @@ function GroupScore({ group, scores }: { group: SectionGroup; scores: SectionSco
       </Touchable>
       {isOpen &&
         scores.map((score) => (
-          <Row key={score.title} accessible gap="sm" paddingVertical="xs" style={{ paddingLeft: 48, paddingRight: 32 }}>
+          <Row
+            key={score.title}
+            accessible
+            gap="sm"
+            paddingVertical="xs"
+            style={{ paddingLeft: 48, paddingRight: 32 }}
+          >
             <Text fill>{score.title}</Text>
             <Text>
               {score.correctCount}/{score.itemCount}
@@ -74,7 +84,9 @@ export function SectionBreakdown({ items }: { items: SessionItem[] }) {
   const itemsBySection = groupBy(items, ({ questionId }) => questions[questionId]?.sectionId);
   const scores = sections.flatMap(({ id, title, group }) => {
     const sectionItems = itemsBySection.get(id);
-    return sectionItems ? { title, group, correctCount: countCorrect(sectionItems), itemCount: sectionItems.length } : [];
+    return sectionItems
+      ? { title, group, correctCount: countCorrect(sectionItems), itemCount: sectionItems.length }
+      : [];
   });
   return (
     <Stack>

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import { SHARE_CARD_SIZE, ShareCard } from './share-card';
 import { useServices } from '../../../common/services-context';
 import type { Session } from '../../../domain/session';
 import { useAppDispatch } from '../../../store/hooks';
 import { showError } from '../../../store/toast-slice';
 import { FixedLightTheme } from '../../../ui/theme';
-import { SHARE_CARD_SIZE, ShareCard } from './share-card';
 
 const IMAGE_SIZE = { width: 1080, height: 1350 };
 
@@ -25,7 +25,8 @@ export function ShareCapture({ session, streak, onDone }: ShareCaptureProps) {
   const shareCard = async () => {
     // The native views exist only from the frame after the layout.
     await new Promise(requestAnimationFrame);
-    if (cardRef.current) await shareSheet.shareImage(await captureView(cardRef.current, IMAGE_SIZE));
+    if (cardRef.current)
+      await shareSheet.shareImage(await captureView(cardRef.current, IMAGE_SIZE));
   };
 
   return (

@@ -1,3 +1,4 @@
+import { ScoreBlock } from './score-block';
 import { getPercentage } from '../../../domain/accuracy';
 import { countCorrect, getTimeUsedMs, type Session } from '../../../domain/session';
 import { MODE_TITLES } from '../../../domain/session-modes';
@@ -6,7 +7,6 @@ import { formatDate, formatDuration } from '../../../ui/format';
 import { Row, Stack } from '../../../ui/layout';
 import { Caption, Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
-import { ScoreBlock } from './score-block';
 
 export const SHARE_CARD_SIZE = { width: 360, height: 450 };
 
@@ -18,10 +18,16 @@ export function ShareCard({ session, streak }: { session: Session; streak: numbe
       {percentage}% correct
     </Text>
   );
-  const duration = <Text color="onEmphasisSecondary">in {formatDuration(getTimeUsedMs(session))}</Text>;
+  const duration = (
+    <Text color="onEmphasisSecondary">in {formatDuration(getTimeUsedMs(session))}</Text>
+  );
   return (
     <Stack background="background" style={SHARE_CARD_SIZE}>
-      <Stack fill background="surfaceEmphasis" style={{ paddingHorizontal: SPACING.xxl, paddingTop: SPACING.xl }}>
+      <Stack
+        fill
+        background="surfaceEmphasis"
+        style={{ paddingHorizontal: SPACING.xxl, paddingTop: SPACING.xl }}
+      >
         <Row justify="space-between">
           <Text variant="labelLarge" color="onEmphasis">
             {MODE_TITLES[session.mode]}
