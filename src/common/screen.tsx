@@ -8,7 +8,7 @@ import { useAppNavigation } from './routes';
 import { ToastHost } from './toast-host';
 import type { ColorToken } from '../ui/colors';
 import { Divider, Stack } from '../ui/layout';
-import { useTheme } from '../ui/theme';
+import { LimitedFontScale, useTheme } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import { TopBar, type TopBarProps } from '../ui/top-bar';
 
@@ -47,7 +47,7 @@ export function Screen(props: ScreenProps) {
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <Stack background={top?.background} style={{ paddingTop: insets.top }}>
-        {header}
+        <LimitedFontScale>{header}</LimitedFontScale>
         {!top && <Divider color={isScrolled && header ? 'border' : 'transparent'} />}
       </Stack>
       {scrolls ? (
@@ -67,11 +67,13 @@ export function Screen(props: ScreenProps) {
       ) : (
         <Stack fill>{children}</Stack>
       )}
-      <FocusedOnly>
-        <StatusBar style={isTopDark ? 'light' : 'dark'} />
-        <ToastHost bottomInset={bottomInset} />
-      </FocusedOnly>
-      {footer}
+      <LimitedFontScale>
+        <FocusedOnly>
+          <StatusBar style={isTopDark ? 'light' : 'dark'} />
+          <ToastHost bottomInset={bottomInset} />
+        </FocusedOnly>
+        {footer}
+      </LimitedFontScale>
     </Stack>
   );
 }

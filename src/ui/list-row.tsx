@@ -20,7 +20,13 @@ interface ListRowProps {
 
 export function ListRow({ icon, title, subtitle, detail, value, color, onPress }: ListRowProps) {
   const { isLargeText } = useTheme();
-  const detailText = detail && <Text color="textSecondary">{detail}</Text>;
+  const detailText = value ? (
+    <Text variant="button" color="selected">
+      {value}
+    </Text>
+  ) : (
+    detail && <Text color="textSecondary">{detail}</Text>
+  );
   const content = (
     <Row gap="md" paddingVertical="md">
       <Icon name={icon} color={color} />
@@ -33,11 +39,6 @@ export function ListRow({ icon, title, subtitle, detail, value, color, onPress }
       </Stack>
       {!isLargeText && detailText}
       {detail && <Icon name="chevron-right" color="textSecondary" size={20} />}
-      {value && (
-        <Text variant="button" color="selected">
-          {value}
-        </Text>
-      )}
     </Row>
   );
   if (!onPress) return content;

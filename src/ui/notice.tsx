@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Icon } from './icon';
 import type { IconName } from './icons';
-import { Row, Stack } from './layout';
+import { Stack } from './layout';
 import { Text } from './text';
+import { useTheme } from './theme';
 import { SPACING } from './tokens';
 
 const TONES = {
@@ -21,14 +22,21 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, icon, message, action, trailing }: NoticeProps) {
+  const { isCramped } = useTheme();
   return (
-    <Row gap="md" radius="md" padding="md" background={TONES[tone].fill}>
+    <Stack
+      gap="md"
+      radius="md"
+      padding="md"
+      background={TONES[tone].fill}
+      style={!isCramped && { flexDirection: 'row', alignItems: 'center' }}
+    >
       <Icon name={icon} color={TONES[tone].icon} size={20} />
-      <Stack fill align="flex-start">
+      <Stack fill={!isCramped} align="flex-start">
         <Text>{message}</Text>
         {action && <Stack style={{ marginVertical: -SPACING.sm }}>{action}</Stack>}
       </Stack>
       {trailing}
-    </Row>
+    </Stack>
   );
 }

@@ -33,6 +33,5 @@ export const TEXT_VARIANTS = {
   labelSmall: { font: FONTS.sansBold, size: 13, lineHeight: 18, maxScale: 1.5 },
   body: { font: FONTS.sans, size: 15, lineHeight: 22, maxScale: 2 },
   caption: { font: FONTS.sans, size: 13, lineHeight: 18, maxScale: 2 },
-  chartLabel: { font: FONTS.sans, size: 13, lineHeight: 18, maxScale: 1.5 },
 };
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -11,6 +11,7 @@ import { formatDate } from '../../ui/format';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Heading, Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 
 export function describeProgress({ answeredCount, questionCount }: UnfinishedSession): string {
   return `${answeredCount} of ${questionCount} answered`;
@@ -21,10 +22,11 @@ function SessionRow({ session, onResume }: { session: UnfinishedSession; onResum
   const section = useAppSelector(({ sections }) =>
     sections.find(({ id }) => id === session.sectionId),
   );
+  const { isLargeText } = useTheme();
   const title = [MODE_TITLES[session.mode], section?.title].filter(Boolean).join(' · ');
   return (
-    <Row gap="sm">
-      <Stack fill accessible>
+    <Row wrap gap="sm">
+      <Stack accessible style={{ flexGrow: 1, flexBasis: isLargeText ? '100%' : 0 }}>
         <Text variant="labelLarge">{title}</Text>
         <Caption>
           {describeProgress(session)} · {formatDate(session.startedDate)}

@@ -13,7 +13,14 @@ import { SPACING } from '../../ui/tokens';
 function EarnedBadges({ badges }: { badges: ProgressOverview['earnedBadges'] }) {
   const { isLargeText, isNarrow } = useTheme();
   return (
-    <Row wrap align="flex-start" background="surfaceEmphasis" radius="lg" padding="sm">
+    <Row
+      wrap
+      align="flex-start"
+      justify="center"
+      background="surfaceEmphasis"
+      radius="lg"
+      padding="sm"
+    >
       {badges.map(({ id, unlockedOn }) => (
         <Stack
           key={id}

@@ -30,7 +30,7 @@ export function Bars({ bars, maxValue, width, height, barWidth }: BarsProps) {
   return (
     <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
       {hasValues && (
-        <View style={{ position: 'absolute', top: -LIBRARY_TOP_MARGIN }}>
+        <View style={{ position: 'absolute', top: -LIBRARY_TOP_MARGIN, left: spacing / 2 }}>
           <BarChart
             data={bars.map(({ value, color }) => ({ value, frontColor: colors[color] }))}
             maxValue={maxValue}
@@ -39,7 +39,7 @@ export function Bars({ bars, maxValue, width, height, barWidth }: BarsProps) {
             barWidth={barWidth}
             barBorderRadius={barWidth / 2}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}

@@ -1,10 +1,10 @@
 import Svg, { Line } from 'react-native-svg';
 
 import { Bars, type Bar } from './bars';
-import { useContentWidth } from './use-content-width';
 import { Row, Stack } from '../../ui/layout';
 import { Caption } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { LimitedFontScale, useTheme } from '../../ui/theme';
+import { useContentWidth } from '../../ui/use-content-width';
 
 const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 32;
@@ -21,17 +21,9 @@ interface ColumnChartProps {
   xLabels: string[];
 }
 
-export function ColumnChart({
-  label,
-  bars,
-  barWidth,
-  ticks,
-  referenceValue,
-  xLabels,
-}: ColumnChartProps) {
+function ColumnPlot({ label, bars, barWidth, ticks, referenceValue, xLabels }: ColumnChartProps) {
   const { colors, fontScale } = useTheme();
-  const scale = Math.min(fontScale, 2);
-  const plotWidth = useContentWidth() - AXIS_WIDTH * scale;
+  const plotWidth = useContentWidth() - AXIS_WIDTH * fontScale;
   const maxValue = Math.max(...ticks);
   const getY = (value: number) => PLOT_HEIGHT * (1 - value / maxValue);
   const getLine = (value: number) => ({
@@ -72,7 +64,7 @@ export function ColumnChart({
             style={{
               position: 'absolute',
               right: 0,
-              top: getY(tick) - (AXIS_LABEL_HEIGHT * scale) / 2,
+              top: getY(tick) - (AXIS_LABEL_HEIGHT * fontScale) / 2,
             }}
           >
             <Caption>{tick}</Caption>
@@ -85,5 +77,13 @@ export function ColumnChart({
         ))}
       </Row>
     </Stack>
+  );
+}
+
+export function ColumnChart(props: ColumnChartProps) {
+  return (
+    <LimitedFontScale>
+      <ColumnPlot {...props} />
+    </LimitedFontScale>
   );
 }

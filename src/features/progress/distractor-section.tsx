@@ -13,6 +13,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { RichText } from '../../ui/rich-text';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
@@ -54,6 +55,7 @@ function StatRow({
   stat: DistractorStat;
   onPress: () => void;
 }) {
+  const { isLargeText } = useTheme();
   const { title } = DISTRACTOR_LABELS[distractorType];
   return (
     <Touchable
@@ -63,9 +65,11 @@ function StatRow({
     >
       <Row gap="sm">
         <Text fill>{title}</Text>
-        <Stack style={{ width: '30%' }}>
-          <ProgressBar share={chosenCount / offeredCount} track="surfaceMuted" height={8} />
-        </Stack>
+        {!isLargeText && (
+          <Stack style={{ width: '30%' }}>
+            <ProgressBar share={chosenCount / offeredCount} track="surfaceMuted" height={8} />
+          </Stack>
+        )}
         <Stack style={{ minWidth: 36 }}>
           <Text variant="labelMedium" align="right">
             {getPercentage(chosenCount, offeredCount)}%

@@ -10,9 +10,11 @@ import { GROUP_STYLES } from '../../ui/group-styles';
 import { Icon } from '../../ui/icon';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 export function PastSessionRow({ session }: { session: PastSession }) {
+  const { isLargeText } = useTheme();
   const { openSession } = useSessionLauncher();
   const { id, mode, sectionId, startedDate, score, questionCount, timeUsedMs } = session;
   const section = useAppSelector(({ sections }) =>
@@ -21,6 +23,11 @@ export function PastSessionRow({ session }: { session: PastSession }) {
   const title = [MODE_TITLES[mode], section?.title].filter(Boolean).join(' · ');
   const detail = `${formatDate(startedDate)} · ${formatDuration(timeUsedMs)}`;
   const percentage = `${getPercentage(score, questionCount)}%`;
+  const icon = isTimedMode(mode) ? (
+    <Artwork name={`mode-${mode}`} width={36} />
+  ) : (
+    <Tile name={section ? GROUP_STYLES[section.group].artwork : 'group-mosaic'} size={36} />
+  );
   return (
     <Touchable
       aria-label={`${title}, ${score} of ${questionCount}, ${percentage}, ${detail}`}
@@ -28,18 +35,14 @@ export function PastSessionRow({ session }: { session: PastSession }) {
     >
       <Divider />
       <Row gap="md" paddingVertical="md">
-        {isTimedMode(mode) ? (
-          <Artwork name={`mode-${mode}`} width={36} />
-        ) : (
-          <Tile name={section ? GROUP_STYLES[section.group].artwork : 'group-mosaic'} size={36} />
-        )}
+        {!isLargeText && icon}
         <Stack fill>
           <Text variant="labelLarge">{title}</Text>
           <Caption>{detail}</Caption>
         </Stack>
         <Stack align="flex-end">
           <Text variant="button">{percentage}</Text>
-          <Text variant="chartLabel" color="textSecondary">
+          <Text variant="labelSmall" color="textSecondary">
             {score}/{questionCount}
           </Text>
         </Stack>

@@ -1,13 +1,13 @@
 import Svg, { Line } from 'react-native-svg';
 
 import { Bars } from './bars';
-import { useContentWidth } from './use-content-width';
 import type { ColorToken } from '../../ui/colors';
 import { Row, Stack } from '../../ui/layout';
 import { Highlight } from '../../ui/rich-text';
 import { Caption, Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { LimitedFontScale, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useContentWidth } from '../../ui/use-content-width';
 
 const BAR_THICKNESS = 8;
 const LABEL_WIDTH = 170;
@@ -43,7 +43,7 @@ function useRowLayout() {
       barCentre: 15,
     };
   }
-  const textHeight = LINE_HEIGHT * Math.min(fontScale, 1.5);
+  const textHeight = LINE_HEIGHT * fontScale;
   return {
     isStacked: true,
     rowHeight: textHeight + 24,
@@ -53,10 +53,10 @@ function useRowLayout() {
   };
 }
 
-/** Horizontal bars, each with its label and value as text. */
-export function RowChart({ rows, maxValue, reference }: RowChartProps) {
+function RowPlot({ rows, maxValue, reference }: RowChartProps) {
   const { colors } = useTheme();
   const { isStacked, rowHeight, barLeft, barLength, barCentre } = useRowLayout();
+  const notStartedText = isStacked ? '–' : 'Not started';
   const height = rows.length * rowHeight;
   const referenceX = barLeft + (barLength * (reference?.value ?? 0)) / maxValue;
   const trackStyle = {
@@ -92,16 +92,16 @@ export function RowChart({ rows, maxValue, reference }: RowChartProps) {
             align={isStacked ? 'flex-start' : 'center'}
             style={{ height: rowHeight }}
           >
-            <Text fill variant="chartLabel" numberOfLines={1}>
+            <Text fill variant="caption" numberOfLines={1}>
               {isHighlighted ? <Highlight font="sansBold">{label}</Highlight> : label}
             </Text>
             {value !== null && <Stack background="surfaceMuted" radius="full" style={trackStyle} />}
             <Stack style={{ paddingLeft: SPACING.xs }}>
               <Text
-                variant={value === null ? 'chartLabel' : 'labelSmall'}
+                variant={value === null ? 'caption' : 'labelSmall'}
                 color={value === null ? 'textSecondary' : 'textPrimary'}
               >
-                {value === null ? 'Not started' : valueText}
+                {value === null ? notStartedText : valueText}
               </Text>
             </Stack>
           </Row>
@@ -129,5 +129,14 @@ export function RowChart({ rows, maxValue, reference }: RowChartProps) {
         )}
       </Stack>
     </Stack>
+  );
+}
+
+/** Horizontal bars, each with its label and value as text. */
+export function RowChart(props: RowChartProps) {
+  return (
+    <LimitedFontScale>
+      <RowPlot {...props} />
+    </LimitedFontScale>
   );
 }

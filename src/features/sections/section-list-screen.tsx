@@ -21,6 +21,7 @@ import { Touchable } from '../../ui/touchable';
 function SectionRow({ section, isWeakest }: { section: SectionProgress; isWeakest: boolean }) {
   const navigation = useAppNavigation();
   const { id, title, group, attemptedCount, questionCount } = section;
+  const { isCramped } = useTheme();
   const accuracy = getAccuracy(section);
   const attempted = `${attemptedCount} of ${questionCount} attempted`;
   return (
@@ -35,9 +36,9 @@ function SectionRow({ section, isWeakest }: { section: SectionProgress; isWeakes
             <Text variant="labelLarge">{title}</Text>
             {isWeakest && <Tag variant="highlight" label="Weakest" />}
           </Row>
-          <Caption>{attempted}</Caption>
+          <Caption>{isCramped ? `${accuracy}% correct · ${attempted}` : attempted}</Caption>
         </Stack>
-        <Stack gap="xs" style={{ minWidth: 56 }}>
+        <Stack gap="xs" style={{ minWidth: 56, display: isCramped ? 'none' : 'flex' }}>
           <Text
             variant="labelMedium"
             align="right"

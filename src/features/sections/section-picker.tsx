@@ -62,7 +62,7 @@ interface GroupRowProps extends SectionPickerProps {
 }
 
 function GroupRow({ group, sections, sectionId, isOpen, onToggle, onChange }: GroupRowProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { title, artwork } = GROUP_STYLES[group];
   const selectedSection = sections.find(({ id }) => id === sectionId);
   return (
@@ -76,12 +76,18 @@ function GroupRow({ group, sections, sectionId, isOpen, onToggle, onChange }: Gr
               <Caption color="selected">{selectedSection.title}</Caption>
             )}
           </Stack>
-          {!isOpen && <Caption>{formatCount(sections.length, 'section')}</Caption>}
+          {!isOpen && !isLargeText && <Caption>{formatCount(sections.length, 'section')}</Caption>}
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="textSecondary" size={20} />
         </Row>
       </Touchable>
       {isOpen && (
-        <Stack style={{ marginLeft: 36, marginRight: -SPACING.md, paddingBottom: SPACING.sm }}>
+        <Stack
+          style={{
+            marginLeft: isLargeText ? -SPACING.md : 36,
+            marginRight: -SPACING.md,
+            paddingBottom: SPACING.sm,
+          }}
+        >
           {sections.map((section) => (
             <Stack
               key={section.id}
@@ -96,7 +102,11 @@ function GroupRow({ group, sections, sectionId, isOpen, onToggle, onChange }: Gr
             >
               <ChoiceRow
                 label={section.title}
-                detail={section.attemptedCount > 0 ? `${getAccuracy(section)}%` : undefined}
+                detail={
+                  section.attemptedCount > 0 && !isLargeText
+                    ? `${getAccuracy(section)}%`
+                    : undefined
+                }
                 isSelected={section === selectedSection}
                 onPress={() => onChange(section.id)}
               />

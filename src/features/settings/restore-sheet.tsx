@@ -11,6 +11,7 @@ import { formatDate, formatNumber } from '../../ui/format';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
+import { LimitedFontScale } from '../../ui/theme';
 
 type Problem = Extract<PickedBackup, { problem: unknown }>['problem'];
 
@@ -129,7 +130,9 @@ export function RestoreSheet({ backup, counts, onClose }: ValidBackup & { onClos
         title="Restore this backup?"
         message={`It was made on ${formatDate(backup.exportedOn, 'full')}, and replaces all progress on this phone. Your settings stay.`}
       />
-      <Comparison backupCounts={counts} />
+      <LimitedFontScale>
+        <Comparison backupCounts={counts} />
+      </LimitedFontScale>
     </BottomSheet>
   );
 }

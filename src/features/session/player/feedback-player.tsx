@@ -15,6 +15,7 @@ import { isOneQuestionMode, MODE_TITLES } from '../../../domain/session-modes';
 import { DIFFICULTY_TITLES } from '../../../ui/format';
 import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
+import { LimitedFontScale } from '../../../ui/theme';
 import { StepProgress, TopBar } from '../../../ui/top-bar';
 import { QuestionActions } from '../question/question-actions';
 import { QuestionView } from '../question/question-view';
@@ -122,7 +123,11 @@ export function FeedbackPlayer({ session }: { session: PlayedSession }) {
         )
       }
     >
-      {isChallenge && <ChallengeScoreboard player={player} />}
+      {isChallenge && (
+        <LimitedFontScale>
+          <ChallengeScoreboard player={player} />
+        </LimitedFontScale>
+      )}
       <QuestionView
         question={question}
         item={item}

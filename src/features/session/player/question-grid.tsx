@@ -6,6 +6,7 @@ import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { BORDER_WIDTH, MIN_TARGET_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { useContentWidth } from '../../../ui/use-content-width';
 
 export function FlagBadge() {
   return (
@@ -18,12 +19,13 @@ export function FlagBadge() {
 interface GridCellProps {
   index: number;
   item: SessionItem;
+  width: number;
   isCurrent: boolean;
   onSelect: (index: number) => void;
 }
 
-function GridCell({ index, item, isCurrent, onSelect }: GridCellProps) {
-  const { colors, isNarrow } = useTheme();
+function GridCell({ index, item, width, isCurrent, onSelect }: GridCellProps) {
+  const { colors } = useTheme();
   const isAnswered = isCompleteAnswer(item.draft);
   const states = [
     isAnswered ? 'answered' : 'unanswered',
@@ -35,7 +37,7 @@ function GridCell({ index, item, isCurrent, onSelect }: GridCellProps) {
     <Touchable
       aria-label={[`Question ${index + 1}`, ...states].filter(Boolean).join(', ')}
       onPress={() => onSelect(index)}
-      style={{ width: isNarrow ? '16.66%' : '14.28%', minHeight: 50, alignItems: 'center' }}
+      style={{ width, minHeight: 50, alignItems: 'center' }}
     >
       <Disc size={MIN_TARGET_SIZE} style={isCurrent && ring}>
         <Disc
@@ -65,6 +67,8 @@ interface QuestionGridProps {
 }
 
 export function QuestionGrid({ items, currentIndex, isShown, onSelect }: QuestionGridProps) {
+  const contentWidth = useContentWidth();
+  const cellWidth = Math.floor(contentWidth / Math.floor(contentWidth / MIN_TARGET_SIZE));
   return (
     <Row wrap>
       {items.map(
@@ -74,6 +78,7 @@ export function QuestionGrid({ items, currentIndex, isShown, onSelect }: Questio
               key={item.questionId}
               index={index}
               item={item}
+              width={cellWidth}
               isCurrent={index === currentIndex}
               onSelect={onSelect}
             />

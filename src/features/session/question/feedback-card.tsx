@@ -43,7 +43,7 @@ interface FeedbackCardProps {
 }
 
 export function FeedbackCard({ outcome, label, optionText, children }: FeedbackCardProps) {
-  const { colors } = useTheme();
+  const { colors, isCramped } = useTheme();
   const color = outcome === 'correct' ? 'success' : 'error';
   return (
     <Stack
@@ -51,15 +51,21 @@ export function FeedbackCard({ outcome, label, optionText, children }: FeedbackC
       background="surface"
       style={{ borderWidth: BORDER_WIDTH.selected, borderColor: colors[color], overflow: 'hidden' }}
     >
-      <Row accessible gap="md" padding="md" background={`${color}Container`}>
+      <Stack
+        accessible
+        gap="md"
+        padding="md"
+        background={`${color}Container`}
+        style={!isCramped && { flexDirection: 'row', alignItems: 'center' }}
+      >
         <OutcomeMarker outcome={outcome} />
-        <Stack fill gap="xs">
+        <Stack fill={!isCramped} gap="xs">
           <Text variant="labelSmall" color={color}>
             {label}
           </Text>
           {optionText && <RichText variant="readingMedium" text={optionText} />}
         </Stack>
-      </Row>
+      </Stack>
       {children && (
         <Stack gap="lg" padding="md">
           {children}

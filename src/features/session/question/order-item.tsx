@@ -5,7 +5,7 @@ import { stripMarkup } from '../../../domain/markup';
 import { IconButton } from '../../../ui/button';
 import { getChoiceStyle } from '../../../ui/choice';
 import { Icon } from '../../../ui/icon';
-import { Row, Stack } from '../../../ui/layout';
+import { Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { BORDER_WIDTH, SPACING } from '../../../ui/tokens';
@@ -25,41 +25,57 @@ interface OrderItemProps {
 
 export function OrderItem(props: OrderItemProps) {
   const { sentenceIndex, text, position, sentenceCount, isDragging, onDragStart, onMove } = props;
-  const { colors } = useTheme();
+  const { colors, isCramped } = useTheme();
   const isReduced = useReducedMotion();
   const letter = getOptionLetter(sentenceIndex);
   const sentence = stripMarkup(text);
   const handleColor = isDragging ? 'selected' : 'textSecondary';
+  const direction = isCramped ? 'column' : 'row';
+  const crossDirection = isCramped ? 'row' : 'column';
   const liftedStyle = {
     boxShadow: '0 8px 16px #0D142440',
     transform: [{ rotate: isReduced ? '0deg' : '-1.5deg' }],
   };
 
   return (
-    <Row align="stretch" style={[getChoiceStyle(colors, isDragging), isDragging && liftedStyle]}>
+    <Stack
+      style={[
+        { flexDirection: direction },
+        getChoiceStyle(colors, isDragging),
+        isDragging && liftedStyle,
+      ]}
+    >
       <Touchable
         role="listitem"
         aria-label={`Sentence ${letter}, position ${position + 1} of ${sentenceCount}: ${sentence}`}
         delayLongPress={DRAG_DELAY_MS}
         onLongPress={onDragStart}
         pressedOpacity={isDragging ? 1 : 0.8}
-        style={{ flex: 1, padding: SPACING.md, paddingLeft: 10 }}
+        style={{ flex: isCramped ? undefined : 1, padding: SPACING.md, paddingLeft: 10 }}
       >
-        <Row gap="md">
-          <Stack align="center" gap="xs">
+        <Stack
+          gap="md"
+          align={isCramped ? undefined : 'center'}
+          style={{ flexDirection: direction }}
+        >
+          <Stack align="center" gap="xs" style={{ flexDirection: crossDirection }}>
             <Text variant="labelSmall" color={isDragging ? 'selected' : 'textPrimary'}>
               {letter}
             </Text>
             <Icon name="grip-vertical" color={handleColor} size={18} />
           </Stack>
-          <Text fill variant="readingMedium">
+          <Text fill={!isCramped} variant="readingMedium">
             {sentence}
           </Text>
-        </Row>
+        </Stack>
       </Touchable>
       <Stack
         justify="center"
-        style={{ borderLeftWidth: BORDER_WIDTH.default, borderColor: colors.border }}
+        style={{
+          flexDirection: crossDirection,
+          [isCramped ? 'borderTopWidth' : 'borderLeftWidth']: BORDER_WIDTH.default,
+          borderColor: colors.border,
+        }}
       >
         <IconButton
           icon="chevron-up"
@@ -74,6 +90,6 @@ export function OrderItem(props: OrderItemProps) {
           onPress={() => onMove(position + 1)}
         />
       </Stack>
-    </Row>
+    </Stack>
   );
 }

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { LetterMarker } from './letter-marker';
 import { spellOut } from './question-speech';
 import { getOptionLetter, type SingleQuestion } from '../../../domain/content';
@@ -22,7 +24,7 @@ interface OptionButtonProps {
 
 function OptionButton(props: OptionButtonProps) {
   const { optionIndex, text, isSelected, isStruck, onSelect, onToggleStrike } = props;
-  const { colors } = useTheme();
+  const { colors, isCramped } = useTheme();
   const letter = getOptionLetter(optionIndex);
   const struckStyle = { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted };
   return (
@@ -34,24 +36,26 @@ function OptionButton(props: OptionButtonProps) {
         onPress={() => (isStruck ? onToggleStrike : onSelect)(optionIndex)}
         style={{ flex: 1, minHeight: 52, paddingLeft: 10, paddingVertical: SPACING.md }}
       >
-        <Row gap="md">
+        <Stack gap={isCramped ? 'xs' : 'md'} style={!isCramped && styles.inlineOption}>
           <LetterMarker optionIndex={optionIndex} isSelected={isSelected} />
           <RichText
-            fill
+            fill={!isCramped}
             variant="readingMedium"
             text={text}
             isStruck={isStruck}
             color={isStruck ? 'textSecondary' : 'textPrimary'}
           />
-        </Row>
+        </Stack>
       </Touchable>
-      <IconButton
-        icon={isStruck ? 'undo-2' : 'strikethrough'}
-        label={`${isStruck ? 'Restore' : 'Strike out'} option ${letter}`}
-        color="textSecondary"
-        size={18}
-        onPress={() => onToggleStrike(optionIndex)}
-      />
+      <Stack style={isCramped && styles.cornerButton}>
+        <IconButton
+          icon={isStruck ? 'undo-2' : 'strikethrough'}
+          label={`${isStruck ? 'Restore' : 'Strike out'} option ${letter}`}
+          color="textSecondary"
+          size={18}
+          onPress={() => onToggleStrike(optionIndex)}
+        />
+      </Stack>
     </Row>
   );
 }
@@ -78,3 +82,8 @@ export function SingleInput({ question, item, onSelect, onToggleStrike }: Single
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  inlineOption: { flexDirection: 'row', alignItems: 'center' },
+  cornerButton: { position: 'absolute', top: SPACING.sm, right: 0 },
+});

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
-/** Returns the width inside `Content`. The chart library needs its width as a number. */
+/** Returns the width inside `Content`. */
 export function useContentWidth(): number {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
