@@ -23,7 +23,9 @@ export interface ContentTables {
   passage: { id: string; sectionId: string; title: string; body: string };
   question: QuestionRow;
   flashcard: { id: string; deck: DeckId; front: string; back: string; example: string };
-  searchEntry: { id: string; kind: SearchKind; searchText: string };
+  /** The normalised text, in a table of its own so that a search scans nothing else. */
+  searchEntry: { position: number; id: string; kind: SearchKind; searchText: string };
+  searchDocument: { position: number; sectionId: string; title: string | null; text: string };
   contentMetadata: { version: string };
 }
 

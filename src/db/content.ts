@@ -7,7 +7,7 @@ export async function listQuestions(database: Database, ids: string[]): Promise<
   return rows.map(decodeQuestion);
 }
 
-export function listPassages(database: Database, ids: string[]): Promise<Passage[]> {
+function listPassages(database: Database, ids: string[]): Promise<Passage[]> {
   return database.selectFrom('passage').selectAll().where('id', 'in', ids).execute();
 }
 
@@ -16,7 +16,7 @@ export interface SessionContent {
   passages: Record<string, Passage>;
 }
 
-export function indexById<Item extends { id: string }>(items: Item[]): Record<string, Item> {
+function indexById<Item extends { id: string }>(items: Item[]): Record<string, Item> {
   return Object.fromEntries(items.map((item) => [item.id, item]));
 }
 

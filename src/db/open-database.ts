@@ -21,6 +21,9 @@ export const MAIN_FILE_NAME = 'progress.db';
 /** Used in place of the main file when that cannot be opened, which leaves it untouched. */
 export const RECOVERY_FILE_NAME = 'progress-recovery.db';
 
+/** Holds the whole search table, which is larger than the default page cache. */
+const CONTENT_CACHE_KIB = 8192;
+
 /** The version row is on the last page of the file, so an interrupted copy fails this check. */
 async function attachContent(database: Database, path: string, version: string) {
   await sql`attach database ${path} as content`.execute(database);
@@ -67,6 +70,7 @@ export async function openDatabase(
     await sql`pragma journal_mode = wal`.execute(database);
     failure = 'content';
     await installContent(database, files);
+    await sql.raw(`pragma content.cache_size = -${CONTENT_CACHE_KIB}`).execute(database);
     return { database };
   } catch (error) {
     await database?.destroy();

@@ -1,10 +1,15 @@
 import { sql } from 'kysely';
 
-import { indexById, listPassages, listQuestions } from './content';
 import type { Database } from './database';
 import { selectWithheldIds } from './open-questions';
-import { getQuestionText } from '../domain/question-text';
-import { createSnippet, type SearchKind, type Snippet } from '../domain/search';
+import { getItemAt } from '../domain/collections';
+import {
+  createSnippet,
+  SNIPPET_LEAD_LENGTH,
+  SNIPPET_TAIL_LENGTH,
+  type SearchKind,
+  type Snippet,
+} from '../domain/search';
 
 export interface SearchRequest {
   /** Normalised by `parseQuery`. */
@@ -27,53 +32,46 @@ export interface SearchResponse {
   results: SearchResult[];
 }
 
-async function findMatchingIds(database: Database, query: string) {
-  const pattern = `%${query.replace(/[\\%_]/g, '\\$&')}%`;
-  const row = await database
-    .selectFrom('searchEntry')
-    .select([
-      sql<string>`json_group_array(id) filter (where kind = 'question')`.as('question'),
-      sql<string>`json_group_array(id) filter (where kind = 'passage')`.as('passage'),
-    ])
-    .where(sql<boolean>`search_text like ${pattern} escape '\\'`)
-    .where('id', 'not in', selectWithheldIds(database))
-    .executeTakeFirstOrThrow();
-  const questionIds: string[] = JSON.parse(row.question);
-  const passageIds: string[] = JSON.parse(row.passage);
-  return { questionIds, passageIds };
-}
+type MatchRow = Omit<SearchResult, 'snippet'> & { excerpt: string };
 
-/** Counts every match, and builds snippets for the first `limit`. Passages come first. */
+/**
+ * Counts every match, and returns snippets for the first `limit`; passages come first. It runs on
+ * every keystroke, so it is one statement that scans once and returns only short excerpts.
+ */
 export async function searchContent(
   database: Database,
   { query, kind, limit }: SearchRequest,
 ): Promise<SearchResponse> {
-  const { questionIds, passageIds } = await findMatchingIds(database, query);
-  const pageIds = [
-    ...(kind === 'question' ? [] : passageIds),
-    ...(kind === 'passage' ? [] : questionIds),
-  ].slice(0, limit);
-  const passages = await listPassages(database, pageIds);
-  const questions = await listQuestions(database, pageIds);
-  const resultsById = indexById<SearchResult>([
-    ...passages.map(({ id, sectionId, title, body }) => ({
-      id,
-      kind: 'passage' as const,
-      sectionId,
-      title,
-      snippet: createSnippet(`${body} ${title}`.replaceAll('\n', ' '), query),
-    })),
-    ...questions.map((question) => ({
-      id: question.id,
-      kind: 'question' as const,
-      sectionId: question.sectionId,
-      title: null,
-      snippet: createSnippet(getQuestionText(question), query),
-    })),
-  ]);
-  return {
-    query,
-    counts: { question: questionIds.length, passage: passageIds.length },
-    results: pageIds.flatMap((id) => resultsById[id] ?? []),
-  };
+  const pattern = `%${query.replace(/[\\%_]/g, '\\$&')}%`;
+  // One character more than the lead tells `createSnippet` that the text starts earlier.
+  const leadLength = SNIPPET_LEAD_LENGTH + 1;
+  const { rows } = await sql<Record<SearchKind, number> & { page: string }>`
+    with match as materialized (
+      select position, kind from search_entry
+      where search_text like ${pattern} escape '\\' and id not in ${selectWithheldIds(database)}
+    )
+    select
+      count(*) filter (where kind = 'question') as question,
+      count(*) filter (where kind = 'passage') as passage,
+      (
+        select json_group_array(json_object(
+          'id', id, 'kind', kind, 'sectionId', section_id, 'title', title,
+          'excerpt', substr(
+            text,
+            max(1, instr(search_text, ${query}) - ${leadLength}),
+            ${leadLength + query.length + SNIPPET_TAIL_LENGTH}
+          )
+        ))
+        from (select position from match where ${kind} in ('all', kind) limit ${limit})
+        cross join search_entry using (position)
+        cross join search_document using (position)
+      ) as page
+    from match`.execute(database);
+  const { page, ...counts } = getItemAt(rows, 0);
+  const matches: MatchRow[] = JSON.parse(page);
+  const results = matches.map(({ excerpt, ...match }) => ({
+    ...match,
+    snippet: createSnippet(excerpt, query),
+  }));
+  return { query, counts, results };
 }

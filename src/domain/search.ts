@@ -1,6 +1,6 @@
 export const MIN_QUERY_LENGTH = 2;
-const SNIPPET_LEAD_LENGTH = 28;
-const SNIPPET_LENGTH = 140;
+export const SNIPPET_LEAD_LENGTH = 28;
+export const SNIPPET_TAIL_LENGTH = 140;
 
 export type SearchKind = 'question' | 'passage';
 
@@ -36,6 +36,6 @@ export function createSnippet(text: string, query: string): Snippet {
   return {
     before: isLeadCut ? `…${lead.slice(lead.indexOf(' ') + 1)}` : lead,
     match: text.slice(matchStart, matchEnd),
-    after: text.slice(matchEnd, matchEnd + SNIPPET_LENGTH),
+    after: text.slice(matchEnd, matchEnd + SNIPPET_TAIL_LENGTH),
   };
 }

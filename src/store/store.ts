@@ -39,6 +39,8 @@ export function createStore(dependencies: Dependencies) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
+    // The default waits for an animation frame before it shows the result of a query.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
 

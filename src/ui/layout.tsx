@@ -1,6 +1,7 @@
-import { View, type FlexAlignType, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexAlignType, type FlexStyle, type ViewProps } from 'react-native';
 
 import type { ColorToken } from './colors';
+import { getCachedStyle } from './style-cache';
 import { useTheme } from './theme';
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, RADIUS, SPACING, type SpacingToken } from './tokens';
 
@@ -16,40 +17,51 @@ export interface StackProps extends ViewProps {
 }
 
 export function Stack(props: StackProps) {
-  const { gap, align, justify, padding, paddingVertical, background, radius, fill, ...view } =
-    props;
-  const { colors } = useTheme();
-  return (
-    <View
-      {...view}
-      style={[
-        {
-          gap: gap && SPACING[gap],
-          alignItems: align,
-          justifyContent: justify,
-          padding: padding && SPACING[padding],
-          paddingVertical: paddingVertical && SPACING[paddingVertical],
-          backgroundColor: background && colors[background],
-          borderRadius: radius && RADIUS[radius],
-          flex: fill ? 1 : undefined,
-        },
-        view.style,
-      ]}
-    />
+  const {
+    gap,
+    align,
+    justify,
+    padding,
+    paddingVertical,
+    background,
+    radius,
+    fill,
+    style,
+    ...view
+  } = props;
+  const { scheme, colors } = useTheme();
+  const tokenStyle = getCachedStyle(
+    ['stack', scheme, gap, align, justify, padding, paddingVertical, background, radius, fill],
+    () => ({
+      gap: gap && SPACING[gap],
+      alignItems: align,
+      justifyContent: justify,
+      padding: padding && SPACING[padding],
+      paddingVertical: paddingVertical && SPACING[paddingVertical],
+      backgroundColor: background && colors[background],
+      borderRadius: radius && RADIUS[radius],
+      flex: fill ? 1 : undefined,
+    }),
   );
+  return <View {...view} style={[tokenStyle, style]} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.xl,
+  },
+});
 
 export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  const flexWrap = wrap ? 'wrap' : 'nowrap';
-  return <Stack align="center" {...props} style={[{ flexDirection: 'row', flexWrap }, style]} />;
+  return <Stack align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
-export const CONTENT_STYLE = {
-  width: '100%',
-  maxWidth: MAX_CONTENT_WIDTH,
-  alignSelf: 'center',
-  paddingHorizontal: SPACING.xl,
-} as const;
+export const CONTENT_STYLE = styles.content;
 
 /** Adds the screen margins, and bounds the reading width on a tablet. */
 export function Content({ style, ...props }: StackProps) {

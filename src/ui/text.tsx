@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from './colors';
+import { getCachedStyle } from './style-cache';
 import { useTheme } from './theme';
 import { TEXT_VARIANTS, type TextVariant } from './tokens';
 
@@ -27,22 +28,20 @@ export function Text({
   const { colors, fontScale } = useTheme();
   const { font, size, lineHeight, maxScale } = TEXT_VARIANTS[variant];
   const scale = Math.min(fontScale, maxScale);
-  return (
-    <NativeText
-      {...props}
-      allowFontScaling={false}
-      style={{
-        color: colors[color],
-        fontFamily: font,
-        fontSize: size * scale,
-        lineHeight: lineHeight * scale,
-        letterSpacing: size >= TIGHT_TRACKING_SIZE ? -0.5 : 0,
-        textAlign: align,
-        textDecorationLine: isStruck ? 'line-through' : 'none',
-        ...(fill ? { flex: 1 } : { flexShrink: 1 }),
-      }}
-    />
+  const style = getCachedStyle(
+    ['text', variant, colors[color], scale, align, fill, isStruck],
+    () => ({
+      color: colors[color],
+      fontFamily: font,
+      fontSize: size * scale,
+      lineHeight: lineHeight * scale,
+      letterSpacing: size >= TIGHT_TRACKING_SIZE ? -0.5 : 0,
+      textAlign: align,
+      textDecorationLine: isStruck ? 'line-through' : 'none',
+      ...(fill ? { flex: 1 } : { flexShrink: 1 }),
+    }),
   );
+  return <NativeText {...props} allowFontScaling={false} style={style} />;
 }
 
 export function Heading(props: TextProps) {

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TARGET_SIZE } from './tokens';
 
@@ -13,11 +19,11 @@ export function Touchable({ style, pressedOpacity = 0.65, ...props }: TouchableP
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [
-        { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
-        style,
-        pressed && { opacity: pressedOpacity },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && { opacity: pressedOpacity }]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+});

@@ -44,7 +44,12 @@ const SCHEMA = [
     id text primary key, deck text not null, front text not null, back text not null,
     example text not null
   ) strict`,
-  `create table search_entry (id text not null, kind text not null, search_text text not null) strict`,
+  `create table search_entry (
+    position integer primary key, id text not null, kind text not null, search_text text not null
+  ) strict`,
+  `create table search_document (
+    position integer primary key, section_id text not null, title text, text text not null
+  ) strict`,
 ];
 
 /** Returns the rows of every table. Only questions that passed blind review are included. */
@@ -53,6 +58,10 @@ function createRows({ sections, flashcards }: Bank): ContentRows {
     listEntries(section).filter((entry) => isAccepted(entry, section.verdicts)),
   );
   const passages = [...new Set(entries.flatMap(({ passage }) => passage ?? []))];
+  const documents = [
+    ...passages.map((passage) => ({ ...passage, kind: 'passage' as const, text: `${passage.body} ${passage.title}`.replaceAll('\n', ' ') })),
+    ...entries.map(({ question }) => ({ ...question, kind: 'question' as const, title: null, text: getQuestionText(question) })),
+  ];
   return {
     section: sections.map(({ definition: { id, group, title }, source }, order) => ({
       id,
@@ -76,18 +85,8 @@ function createRows({ sections, flashcards }: Bank): ContentRows {
       encodeQuestion(question, position, passage?.title),
     ),
     flashcard: flashcards,
-    searchEntry: [
-      ...passages.map(({ id, title, body }) => ({
-        id,
-        kind: 'passage' as const,
-        searchText: normaliseText(`${body} ${title}`),
-      })),
-      ...entries.map(({ question }) => ({
-        id: question.id,
-        kind: 'question' as const,
-        searchText: normaliseText(getQuestionText(question)),
-      })),
-    ],
+    searchEntry: documents.map(({ id, kind, text }, position) => ({ position, id, kind, searchText: normaliseText(text) })),
+    searchDocument: documents.map(({ sectionId, title, text }, position) => ({ position, sectionId, title, text })),
   };
 }
 
