@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { LeaveGuard } from './leave-guard';
 import { StrikeHint } from './strike-hint';
-import { GridSheet, SubmitSheet } from './test-sheets';
+import { TestSheet, type TestSheetView } from './test-sheet';
 import { usePlayer, type PlayedSession, type Player } from './use-player';
 import { useAppNavigation } from '../../../common/routes';
 import { Screen } from '../../../common/screen';
@@ -139,7 +139,7 @@ export function TestPlayer({ session }: { session: PlayedSession }) {
   const navigation = useAppNavigation();
   const player = usePlayer(session);
   const { question, item, inputHandlers, moveTo, sendEvent } = player;
-  const [sheet, setSheet] = useState<'grid' | 'submit' | null>(null);
+  const [sheet, setSheet] = useState<TestSheetView | null>(null);
   const passageToggle = usePassageToggle(question, false);
   const clozeWords = useClozeWords(question.passageId, session.items);
   const isSubmitted = session.status === 'submitted';
@@ -149,13 +149,9 @@ export function TestPlayer({ session }: { session: PlayedSession }) {
     if (isSubmitted && isFocused) navigation.replace('Results', { sessionId: session.id });
   }, [navigation, isSubmitted, isFocused, session.id]);
 
-  const sheetProps = {
-    session,
-    onClose: () => setSheet(null),
-    onSelect: (index: number) => {
-      moveTo(index);
-      setSheet(null);
-    },
+  const selectQuestion = (index: number) => {
+    moveTo(index);
+    setSheet(null);
   };
   const label = (
     <Row wrap gap="sm" justify="space-between" style={{ minHeight: 36 }}>
@@ -165,7 +161,6 @@ export function TestPlayer({ session }: { session: PlayedSession }) {
       {item.isMarked && <Tag variant="marked" label="Marked for review" />}
     </Row>
   );
-  const shownSheet = isSubmitted ? null : sheet;
 
   return (
     <Screen
@@ -188,9 +183,14 @@ export function TestPlayer({ session }: { session: PlayedSession }) {
         passageToggle={passageToggle}
         clozeWords={clozeWords}
       />
-      {shownSheet === 'grid' && <GridSheet {...sheetProps} onFinish={() => setSheet('submit')} />}
-      {shownSheet === 'submit' && (
-        <SubmitSheet {...sheetProps} onFinish={() => sendEvent({ type: 'submitted' })} />
+      {sheet && !isSubmitted && (
+        <TestSheet
+          view={sheet}
+          session={session}
+          onViewChange={setSheet}
+          onSelect={selectQuestion}
+          onSubmit={() => sendEvent({ type: 'submitted' })}
+        />
       )}
       <LeaveGuard player={player} />
       <TimeWarning sessionId={session.id} />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 
 import { LetterMarker } from './letter-marker';
 import { spellOut } from './question-speech';
@@ -7,11 +8,17 @@ import { stripMarkup } from '../../../domain/markup';
 import type { SessionItem } from '../../../domain/session';
 import { IconButton } from '../../../ui/button';
 import { getChoiceStyle } from '../../../ui/choice';
-import { Row, Stack } from '../../../ui/layout';
+import { Stack } from '../../../ui/layout';
 import { RichText } from '../../../ui/rich-text';
 import { useTheme } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+
+const COLOR_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: ['backgroundColor', 'borderColor'],
+  transitionDuration: 120,
+  transitionTimingFunction: 'ease-out',
+};
 
 interface OptionButtonProps {
   optionIndex: number;
@@ -28,7 +35,14 @@ function OptionButton(props: OptionButtonProps) {
   const letter = getOptionLetter(optionIndex);
   const struckStyle = { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted };
   return (
-    <Row style={[getChoiceStyle(colors, isSelected), isStruck && struckStyle]}>
+    <Animated.View
+      style={[
+        styles.inlineOption,
+        getChoiceStyle(colors, isSelected),
+        isStruck && struckStyle,
+        COLOR_TRANSITION,
+      ]}
+    >
       <Touchable
         role="radio"
         aria-label={`${letter}. ${stripMarkup(text)}${isStruck ? ', struck out' : ''}`}
@@ -56,7 +70,7 @@ function OptionButton(props: OptionButtonProps) {
           onPress={() => onToggleStrike(optionIndex)}
         />
       </Stack>
-    </Row>
+    </Animated.View>
   );
 }
 

@@ -13,11 +13,9 @@ import { Disc, Divider, Row, Stack } from '../../../ui/layout';
 import { Statistics } from '../../../ui/statistics';
 import { Caption, Heading, Text } from '../../../ui/text';
 
-interface TestSheetProps {
+interface OverviewProps {
   session: PlayedSession;
   onSelect: (index: number) => void;
-  onFinish: () => void;
-  onClose: () => void;
 }
 
 function countItems(session: PlayedSession) {
@@ -38,18 +36,10 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
   );
 }
 
-export function GridSheet({ session, onSelect, onFinish, onClose }: TestSheetProps) {
+function GridOverview({ session, onSelect }: OverviewProps) {
   const { answeredCount, unansweredCount, markedCount } = countItems(session);
   return (
-    <BottomSheet
-      onClose={onClose}
-      actions={
-        <ButtonPair>
-          <Button variant="secondary" label="Finish" onPress={onFinish} />
-          <Button label="Keep working" onPress={onClose} />
-        </ButtonPair>
-      }
-    >
+    <>
       <Stack gap="sm">
         <Row wrap justify="space-between" gap="sm">
           <Heading>All questions</Heading>
@@ -68,7 +58,7 @@ export function GridSheet({ session, onSelect, onFinish, onClose }: TestSheetPro
         </Row>
       </Stack>
       <QuestionGrid items={session.items} currentIndex={session.currentIndex} onSelect={onSelect} />
-    </BottomSheet>
+    </>
   );
 }
 
@@ -90,19 +80,10 @@ function SubmitPrompt({
   );
 }
 
-export function SubmitSheet({ session, onSelect, onFinish, onClose }: TestSheetProps) {
+function SubmitSummary({ session, noun, onSelect }: OverviewProps & { noun: string }) {
   const { answeredCount, unansweredCount, markedCount } = countItems(session);
-  const noun = TIMED_MODE_NOUNS[session.mode === 'exam' ? 'exam' : 'mock'];
   return (
-    <BottomSheet
-      onClose={onClose}
-      actions={
-        <>
-          <Button label={`Submit ${noun}`} onPress={onFinish} />
-          <Button variant="secondary" label="Keep working" onPress={onClose} />
-        </>
-      }
-    >
+    <>
       <SubmitPrompt sessionId={session.id} noun={noun} isComplete={unansweredCount === 0} />
       <Divider />
       <Statistics
@@ -125,6 +106,44 @@ export function SubmitSheet({ session, onSelect, onFinish, onClose }: TestSheetP
           </Stack>
         </>
       )}
+    </>
+  );
+}
+
+export type TestSheetView = 'grid' | 'submit';
+
+interface TestSheetProps extends OverviewProps {
+  view: TestSheetView;
+  onViewChange: (view: TestSheetView | null) => void;
+  onSubmit: () => void;
+}
+
+/** Both views share one sheet, because iOS cannot present a modal while another is closing. */
+export function TestSheet({ view, onViewChange, onSubmit, ...overview }: TestSheetProps) {
+  const noun = TIMED_MODE_NOUNS[overview.session.mode === 'exam' ? 'exam' : 'mock'];
+  const closeSheet = () => onViewChange(null);
+  if (view === 'grid') {
+    const actions = (
+      <ButtonPair>
+        <Button variant="secondary" label="Finish" onPress={() => onViewChange('submit')} />
+        <Button label="Keep working" onPress={closeSheet} />
+      </ButtonPair>
+    );
+    return (
+      <BottomSheet onClose={closeSheet} actions={actions}>
+        <GridOverview {...overview} />
+      </BottomSheet>
+    );
+  }
+  const actions = (
+    <>
+      <Button label={`Submit ${noun}`} onPress={onSubmit} />
+      <Button variant="secondary" label="Keep working" onPress={closeSheet} />
+    </>
+  );
+  return (
+    <BottomSheet onClose={closeSheet} actions={actions}>
+      <SubmitSummary {...overview} noun={noun} />
     </BottomSheet>
   );
 }
