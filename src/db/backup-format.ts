@@ -110,9 +110,10 @@ function checkIntegrity(tables: BackupTables, context: z.RefinementCtx): void {
   }
 }
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown() });
 
 const backupSchema = headerSchema.extend({
+  version: z.literal(BACKUP_VERSION),
   exportedOn: date,
   tables: tablesSchema.superRefine(checkIntegrity),
 });
@@ -135,7 +136,7 @@ export function parseBackup(text: string): { backup: Backup } | { problem: Backu
   }
   const header = headerSchema.safeParse(value);
   if (!header.success) return { problem: { cause: 'foreign' } };
-  if (header.data.version > BACKUP_VERSION) return { problem: { cause: 'newer' } };
+  if (Number(header.data.version) > BACKUP_VERSION) return { problem: { cause: 'newer' } };
   const { data, error } = backupSchema.safeParse(value);
   if (data) return { backup: data };
   return { problem: { cause: 'invalid', fieldPath: error.issues[0]?.path.join('.') ?? '' } };

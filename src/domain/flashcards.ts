@@ -16,7 +16,7 @@ export interface ScheduledCard extends Flashcard {
 
 const BOX_INTERVAL_DAYS = [0, 1, 3, 7, 14];
 export const LAST_BOX = BOX_INTERVAL_DAYS.length - 1;
-export const NEW_CARD_LIMIT = 20;
+const NEW_CARD_LIMIT = 20;
 
 export const DECK_TITLES: Record<DeckId, string> = {
   tone: 'Tone and attitude words',

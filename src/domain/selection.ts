@@ -19,7 +19,7 @@ export type AnswerTimes = Record<string, number>;
 const CHALLENGE_MAX_WORD_COUNT = 110;
 
 /** Returns one group for each passage, in passage order, and one for each other question. */
-export function groupByPassage(candidates: Candidate[]): Candidate[][] {
+function groupByPassage(candidates: Candidate[]): Candidate[][] {
   return [...groupBy(candidates, ({ id, passageId }) => passageId ?? id).values()].map((group) =>
     group.sort((first, second) => first.position - second.position),
   );

@@ -21,7 +21,7 @@ import { getBestChallengePoints, listPastSessions } from '../db/sessions';
 import type { LocalDate } from '../domain/calendar';
 import type { DailySlot } from '../domain/daily';
 
-export const USER_DATA_TAG = 'UserData';
+const USER_DATA_TAG = 'UserData';
 
 /** Defines an endpoint over a `db/` function. It reads after the queued writes have run. */
 function defineQuery<Result, Argument>(

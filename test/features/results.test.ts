@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { findQuestions } from '../support/bank';
 import {
   answerQuestions,
   countControls,

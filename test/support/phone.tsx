@@ -13,7 +13,7 @@ import { createRandom } from '../../src/domain/random';
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
-export const START_TIME = '2027-03-15T09:00:00+05:30';
+const START_TIME = '2027-03-15T09:00:00+05:30';
 
 /** Lets promises, timers and renders run for `durationMs`. */
 export async function runFor(durationMs) {

@@ -146,5 +146,4 @@ export const flashcardSchema = z.strictObject({
   example: text,
 });
 
-export type Distractor = z.infer<typeof distractor>;
 export type SectionSource = z.infer<typeof sectionSchema>;

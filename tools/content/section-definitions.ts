@@ -82,10 +82,6 @@ export function hasFixedOptions({ format }: SectionDefinition): boolean {
   return format === 'claims' || format === 'cause_effect';
 }
 
-export function hasPassages({ format }: SectionDefinition): boolean {
-  return format === 'cloze' || format === 'reading';
-}
-
 export const CLAIM_OPTIONS = [
   { text: 'Only I', accepts: [true, false] },
   { text: 'Only II', accepts: [false, true] },

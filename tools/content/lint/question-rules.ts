@@ -5,7 +5,8 @@ import type { BankSection, QuestionEntry } from '../load-bank';
 import { findCurrentVerdict, listRejectionReasons } from '../review/verdicts';
 import { hasFixedOptions } from '../section-definitions';
 import { checkRange, type QuestionRule } from './rule';
-import { checkTypography, listOptionGroups, listRationales } from './text';
+import { checkTypography, listRationales } from './text';
+import { listOptionGroups } from '../../../src/domain/question-text';
 
 const SENTENCE_MIN_WORDS = 6;
 const OPTION_REFERENCE_PATTERN =

@@ -1,5 +1,6 @@
 import type { Question } from '../../../src/domain/content';
 import { stripMarkup } from '../../../src/domain/markup';
+import { listOptionGroups } from '../../../src/domain/question-text';
 import { listEntries, type BankSection } from '../load-bank';
 
 export function splitWords(text: string): string[] {
@@ -11,10 +12,6 @@ export function collectNgrams(text: string, size: number): Set<string> {
   return new Set(
     words.slice(size - 1).map((_, index) => words.slice(index, index + size).join(' ')),
   );
-}
-
-export function listOptionGroups(question: Question): string[][] {
-  return question.type === 'two_blank' ? question.blankOptions : [question.options];
 }
 
 /** Returns each rationale that the author wrote, once. */
