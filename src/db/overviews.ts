@@ -18,6 +18,7 @@ import { SECTION_GROUPS } from '../domain/content';
 import { getBestStreak, getCurrentStreak } from '../domain/streak';
 
 const TREND_TEST_COUNT = 12;
+const COACHING_ANSWER_LIMIT = 500;
 
 export async function getStreak(database: Database, today: LocalDate): Promise<number> {
   return getCurrentStreak(await listActiveRuns(database, addDays(today, -1)), today);
@@ -57,7 +58,7 @@ export async function getProgressOverview(database: Database, today: LocalDate) 
 export type ProgressOverview = Awaited<ReturnType<typeof getProgressOverview>>;
 
 export async function getCoachingOverview(database: Database, today: LocalDate) {
-  const answers = await listRecentAnswers(database, today);
+  const answers = await listRecentAnswers(database, today, COACHING_ANSWER_LIMIT);
   return {
     recentTests: await listPastSessions(database, { isTestsOnly: true, limit: TREND_TEST_COUNT }),
     distractorStats: rankDistractorTypes(answers),

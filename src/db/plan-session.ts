@@ -37,6 +37,9 @@ export type SessionRequest =
   | { kind: 'distractor'; distractorType: DistractorType }
   | { kind: 'smart' | 'challenge' | TestMode };
 
+/** About eight recent answers for each section, from which Smart practice sets its difficulty. */
+const SMART_ANSWER_LIMIT = 180;
+
 function getIds(candidates: Candidate[]): string[] {
   return candidates.map(({ id }) => id);
 }
@@ -48,8 +51,11 @@ export function omitCandidates(candidates: Candidate[], ids: string[]): Candidat
 
 /** Returns the candidates that have one of `ids`, in the order of `ids`. */
 function pickCandidates(candidates: Candidate[], ids: string[]): Candidate[] {
-  const candidatesById = new Map(candidates.map((candidate) => [candidate.id, candidate]));
-  return ids.flatMap((id) => candidatesById.get(id) ?? []);
+  const ranks = new Map(ids.map((id, rank) => [id, rank]));
+  const getRank = ({ id }: Candidate) => ranks.get(id) ?? 0;
+  return candidates
+    .filter(({ id }) => ranks.has(id))
+    .sort((first, second) => getRank(first) - getRank(second));
 }
 
 /** Chooses the questions for `request`. The plan is empty if none is available. */
@@ -97,7 +103,7 @@ export async function planSession(
     case 'smart': {
       const history = {
         sections: await listSectionProgress(database),
-        recentAnswers: await listRecentAnswers(database, now.date),
+        recentAnswers: await listRecentAnswers(database, now.date, SMART_ANSWER_LIMIT),
         answerTimes: await getAnswerTimes(database),
         mistakeTimes: await getMistakeTimes(database),
       };
@@ -111,11 +117,12 @@ export async function planSession(
     }
     case 'mock':
     case 'exam': {
-      const reachableIds = new Set(await listReachableIds(database, now.date));
+      const reachableIds = await listReachableIds(database, now.date);
       // Reachable questions count as just answered, so they are drawn only as a last resort and
       // the section sizes that apportion the test stay unchanged.
       const answerTimes = await getAnswerTimes(database);
-      for (const id of reachableIds) answerTimes[id] = Number.MAX_SAFE_INTEGER;
+      for (const { position } of pickCandidates(pool, reachableIds))
+        answerTimes[position] = Number.MAX_SAFE_INTEGER;
       const questions = selectTestQuestions(request.kind, pool, answerTimes, random);
       return { mode: request.kind, questionIds: getIds(questions) };
     }

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 
 import type { Database } from './database';
+import { queryJson } from './json-rows';
 import type { SectionProgress } from '../domain/accuracy';
 import { addDays, type LocalDate } from '../domain/calendar';
 import type { RecentAnswer } from '../domain/coaching';
 import type { ActiveRun } from '../domain/streak';
 
 export const RECENT_DAY_COUNT = 30;
-const RECENT_ANSWER_LIMIT = 500;
 
 export async function listSectionProgress(database: Database): Promise<SectionProgress[]> {
   return database
@@ -69,30 +69,22 @@ export function getAnswerTotals(database: Database) {
     .executeTakeFirstOrThrow();
 }
 
-/** Returns those of the latest 500 attempts that were answered in the last 30 days, newest first. */
-export async function listRecentAnswers(
+/** Returns those of the latest `limit` attempts that were answered in the last 30 days, newest first. */
+export function listRecentAnswers(
   database: Database,
   today: LocalDate,
+  limit: number,
 ): Promise<RecentAnswer[]> {
-  const latestAttempts = database
-    .selectFrom('attempt')
-    .selectAll()
-    .orderBy('id', 'desc')
-    .limit(RECENT_ANSWER_LIMIT);
-  const rows = await database
-    .selectFrom(latestAttempts.as('attempt'))
-    .innerJoin('question', 'question.id', 'attempt.questionId')
-    .innerJoin('section', 'section.id', 'question.sectionId')
-    .select(['sectionId', 'group', 'difficulty', 'optionTypes', 'answer', 'isCorrect', 'timeMs'])
-    .where('localDate', '>', addDays(today, -RECENT_DAY_COUNT))
-    .where('answer', 'is not', null)
-    .$narrowType<{ answer: string }>()
-    .orderBy('attempt.id', 'desc')
-    .execute();
-  return rows.map((row) => ({
-    ...row,
-    optionTypes: JSON.parse(row.optionTypes),
-    answer: JSON.parse(row.answer),
-    isCorrect: row.isCorrect === 1,
-  }));
+  return queryJson(
+    database,
+    sql`select json_group_array(json_object(
+        'sectionId', section_id, 'group', "group", 'difficulty', difficulty,
+        'optionTypes', json(option_types), 'answer', json(answer),
+        'isCorrect', json(iif(is_correct, 'true', 'false')), 'timeMs', time_ms
+      ) order by attempt.id desc) as json
+      from (select * from attempt order by id desc limit ${limit}) as attempt
+      cross join question indexed by question_by_id on question.id = question_id
+      cross join section on section.id = section_id
+      where answer is not null and local_date > ${addDays(today, -RECENT_DAY_COUNT)}`,
+  );
 }

@@ -23,7 +23,7 @@ export function selectDailyQuestion(
   slot: DailySlot,
 ): Candidate | undefined {
   const eligible = candidates.filter(({ passageId }) => passageId === null);
-  const unseen = eligible.filter(({ id }) => answerTimes[id] === undefined);
+  const unseen = eligible.filter(({ position }) => answerTimes[position] === undefined);
   const pool = unseen.length > 0 ? unseen : eligible;
   return pool[Math.floor(createRandom(`${date}/${slot}`)() * pool.length)];
 }

@@ -13,8 +13,8 @@ export interface Candidate {
   wordCount: number;
 }
 
-/** The time of the latest answer, by question ID. A question without an entry is unseen. */
-export type AnswerTimes = Record<string, number>;
+/** The time of the latest answer, by `Candidate.position`. A question without an entry is unseen. */
+export type AnswerTimes = (number | undefined)[];
 
 const CHALLENGE_MAX_WORD_COUNT = 110;
 
@@ -41,17 +41,31 @@ export function selectUnseenFirst(
   count: number,
   random: Random,
 ): Candidate[] {
-  const unseen = candidates.filter(({ id }) => answerTimes[id] === undefined);
-  const selected = shuffleByPassage(unseen, random).slice(0, count);
+  const unseen = candidates.filter(({ position }) => answerTimes[position] === undefined);
+  const selected = selectAtRandom(unseen, count, random);
   if (selected.length === count) return selected;
   const oldestFirst = candidates
-    .filter(({ id }) => answerTimes[id] !== undefined)
-    .sort((first, second) => (answerTimes[first.id] ?? 0) - (answerTimes[second.id] ?? 0));
+    .filter(({ position }) => answerTimes[position] !== undefined)
+    .sort(
+      (first, second) => (answerTimes[first.position] ?? 0) - (answerTimes[second.position] ?? 0),
+    );
   return joinPassages([...selected, ...joinPassages(oldestFirst)].slice(0, count));
 }
 
-export function selectAtRandom(candidates: Candidate[], count: number, random: Random) {
-  return shuffleByPassage(candidates, random).slice(0, count);
+/** Draws whole passages and single questions with equal chance, and trims the last to `count`. */
+export function selectAtRandom(
+  candidates: Candidate[],
+  count: number,
+  random: Random,
+): Candidate[] {
+  const singles = candidates.filter(({ passageId }) => passageId === null);
+  const passages = groupByPassage(candidates.filter(({ passageId }) => passageId !== null));
+  const remaining: (Candidate | Candidate[])[] = [...singles, ...passages];
+  const selected: Candidate[] = [];
+  while (selected.length < count && remaining.length > 0) {
+    selected.push(...remaining.splice(Math.floor(random() * remaining.length), 1).flat());
+  }
+  return selected.slice(0, count);
 }
 
 export function isChallengeCandidate({ passageId, wordCount }: Candidate): boolean {

@@ -12,7 +12,7 @@ export interface LearnerHistory {
   /** Newest first. */
   recentAnswers: Pick<RecentAnswer, 'sectionId' | 'difficulty' | 'isCorrect'>[];
   answerTimes: AnswerTimes;
-  /** The time of the latest wrong answer, by question ID. */
+  /** The time of the latest wrong answer to each question. */
   mistakeTimes: AnswerTimes;
 }
 
@@ -58,10 +58,10 @@ export function selectSmartPractice(
   nowMs: number,
   random: Random,
 ): { questions: Candidate[]; reason: string } {
-  const dueMistakes = candidates.filter(({ id }) => {
-    const wrongAt = mistakeTimes[id];
+  const dueMistakes = candidates.filter(({ position }) => {
+    const wrongAt = mistakeTimes[position];
     if (wrongAt === undefined) return false;
-    return nowMs - Math.max(wrongAt, answerTimes[id] ?? 0) >= REVISIT_DELAY_MS;
+    return nowMs - Math.max(wrongAt, answerTimes[position] ?? 0) >= REVISIT_DELAY_MS;
   });
   const revisits = shuffleItems(dueMistakes, random).slice(0, REVISIT_COUNT);
   const candidatesBySection = groupBy(

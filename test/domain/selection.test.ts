@@ -8,15 +8,19 @@ import {
   selectUnseenFirst,
 } from '../../src/domain/selection';
 import { apportionCounts, selectTestQuestions } from '../../src/domain/test-selection';
-import { arePassagesTogether, countBy, createCandidates } from '../support/candidates';
+import {
+  arePassagesTogether,
+  countBy,
+  createCandidates,
+  indexByPosition,
+} from '../support/candidates';
 
 const BANK = createCandidates();
 const POOL = BANK.slice(0, 60);
 const PASSAGE_POOL = BANK.slice(-60);
 const random = fc.string().map(createRandom);
 
-const markSeen = (candidates) =>
-  Object.fromEntries(candidates.map(({ id }, index) => [id, index + 1]));
+const markSeen = (candidates) => indexByPosition(candidates, (_, index) => index + 1);
 const listIds = (candidates) => candidates.map(({ id }) => id);
 
 describe('Practice', () => {
@@ -124,7 +128,7 @@ describe.each([
   test('prefers unseen questions', () => {
     const answerTimes = markSeen(BANK.filter(({ position }) => position % 180 < 150));
     const selected = selectTestQuestions(mode, BANK, answerTimes, createRandom('unseen'));
-    expect(selected.filter(({ id }) => id in answerTimes)).toEqual([]);
+    expect(selected.filter(({ position }) => position in answerTimes)).toEqual([]);
   });
 });
 
@@ -138,7 +142,7 @@ describe('the daily question', () => {
     fc.assert(
       fc.property(date, (today) => {
         const pick = selectDailyQuestion(BANK, answerTimes, today, 'am');
-        expect([pick.passageId, answerTimes[pick.id]]).toEqual([null, undefined]);
+        expect([pick.passageId, answerTimes[pick.position]]).toEqual([null, undefined]);
         expect(selectDailyQuestion(BANK, answerTimes, today, 'am')).toBe(pick);
       }),
     );

@@ -4,7 +4,7 @@ import { DAY_MS } from '../../src/domain/calendar';
 import { createRandom } from '../../src/domain/random';
 import { selectAtRandom } from '../../src/domain/selection';
 import { chooseDifficulty, selectSmartPractice } from '../../src/domain/smart-selection';
-import { createCandidates } from '../support/candidates';
+import { createCandidates, indexByPosition } from '../support/candidates';
 
 const BANK = createCandidates();
 const SECTION_IDS = [...new Set(BANK.map(({ sectionId }) => sectionId))];
@@ -19,7 +19,7 @@ function simulateLearner(seed, answerCount) {
     isCorrect: random() < abilities[question.sectionId],
     answeredAt: NOW - random() * 30 * DAY_MS,
   }));
-  const toTimes = (list) => Object.fromEntries(list.map(({ id, answeredAt }) => [id, answeredAt]));
+  const toTimes = (list) => indexByPosition(list, ({ answeredAt }) => answeredAt);
   const sections = SECTION_IDS.map((id) => {
     const own = answers.filter(({ sectionId }) => sectionId === id);
     return {
@@ -76,7 +76,7 @@ test.each([
   [3 * DAY_MS - 1, false],
 ])('a mistake last seen %i ms ago returns: %s', (ageMs, isIncluded) => {
   const { history, random } = simulateLearner('fresh', 0);
-  const times = { mistakeTimes: { [BANK[0].id]: 0 }, answerTimes: { [BANK[0].id]: NOW - ageMs } };
+  const times = { mistakeTimes: [0], answerTimes: [NOW - ageMs] };
   expect(
     selectSmartPractice(BANK, { ...history, ...times }, NOW, random).questions.includes(BANK[0]),
   ).toBe(isIncluded);

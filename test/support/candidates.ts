@@ -33,3 +33,11 @@ export function arePassagesTogether(questions) {
     return !earlier || (earlier === questions[index - 1] && earlier.position < position);
   });
 }
+
+export function indexByPosition(candidates, getValue) {
+  const values = [];
+  candidates.forEach(
+    (candidate, index) => (values[candidate.position] = getValue(candidate, index)),
+  );
+  return values;
+}

@@ -39,7 +39,7 @@ const SCHEMA = [
   // The covering indexes let selection, statistics and coaching run without reading question text.
   `create index question_by_section
     on question (section_id, id, difficulty, passage_id, position, word_count)`,
-  `create index question_by_id on question (id, section_id, difficulty, option_types)`,
+  `create index question_by_id on question (id, position, section_id, difficulty, option_types)`,
   `create table flashcard (
     id text primary key, deck text not null, front text not null, back text not null,
     example text not null
