@@ -61,9 +61,10 @@ export function OrderInput({ question, draft, onChange, header, footer }: OrderI
 
   return (
     <DraggableFlatList
-      data={order}
+      // The library draws no drop target for a falsy item, such as the index 0.
+      data={order.map((sentenceIndex) => ({ sentenceIndex }))}
       extraData={order}
-      keyExtractor={String}
+      keyExtractor={({ sentenceIndex }) => getOptionLetter(sentenceIndex)}
       activationDistance={5}
       containerStyle={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: SPACING.lg }}
@@ -75,7 +76,7 @@ export function OrderInput({ question, draft, onChange, header, footer }: OrderI
         if (from !== to) moveSentence(getItemAt(order, from), to);
       }}
       renderPlaceholder={() => <DropTarget />}
-      renderItem={({ item: sentenceIndex, drag, isActive }) => (
+      renderItem={({ item: { sentenceIndex }, drag, isActive }) => (
         <Content paddingVertical="xs">
           <OrderItem
             sentenceIndex={sentenceIndex}
