@@ -71,8 +71,12 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['test/**'],
-    languageOptions: { globals: globals.jest },
-    // A `jest.mock` factory cannot use an import.
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: {
+      // A `jest.mock` factory cannot use an import.
+      '@typescript-eslint/no-require-imports': 'off',
+      // `tsc` does not check the tests.
+      'no-undef': 'error',
+    },
   },
 ]);

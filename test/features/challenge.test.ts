@@ -14,7 +14,7 @@ import {
   tap,
 } from '../support/learner';
 import { launchApp, MINUTE, runFor, SECOND } from '../support/phone';
-import { storeSession, storeUnfinishedSession } from '../support/sessions';
+import { repeatOutcome, storeSession, storeUnfinishedSession } from '../support/sessions';
 
 const QUESTIONS = findQuestions("section_id = 'stmt_assumption'", 3);
 

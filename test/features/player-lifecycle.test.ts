@@ -1,4 +1,4 @@
-import { queryContent } from '../support/bank';
+import { findQuestions, queryContent } from '../support/bank';
 import {
   answerQuestion,
   chooseAnswer,

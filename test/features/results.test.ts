@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { findQuestions } from '../support/bank';
 import {
   answerQuestions,
   countControls,
