@@ -267,18 +267,18 @@
       evidence: It has nine users.
     - id: q_reading_comprehension_0170
       skill: detail
-      stem: What first suggested that the draft report was wrong?
-      key: An increase in the traffic serving the dairy
+      stem: The mistake in the draft report came to light through a sign that
+      key: more produce was being carried away from the hamlets
       distractors:
-        - text: An increase in the deposits in women’s accounts
-          distractorType: distortion
-          rationale: The dairy does pay into such accounts, but nobody is said to have examined them.
-        - text: An increase in the water drawn from the taps
+        - text: more water was being drawn than the households could use
           distractorType: unsupported
           rationale: Buffaloes drink a great deal, but no measurement of water use is mentioned.
-        - text: An increase in the hours recorded as housework
+        - text: more money was reaching accounts in the women’s names
           distractorType: distortion
-          rationale: That entry on the form concealed the change instead of revealing it.
+          rationale: The dairy does pay into such accounts, but nobody is said to have examined them.
+        - text: more hours were being entered under one heading of the form
+          distractorType: distortion
+          rationale: The heading of housework concealed the change instead of revealing it.
       explanation: >-
         The draft said that the pipe had made no economic difference. The mistake was noticed by a driver, who wondered why he kept ==getting stuck behind a second milk van==. An extra van meant that much more milk was being sold, which the survey’s form had hidden.
       evidence: The error was caught by a driver, who asked why, in that case, he kept getting stuck behind a second milk van.
