@@ -169,8 +169,8 @@
 - id: c_qualifiers_022
   front: The only
   back: >-
-    Introduces the group that is being wholly described. “The only A are B” means all A are B, the
-    reverse of “Only A are B”.
+    Runs the opposite way from plain *only*. “The only A are B” means that all A are B, whereas
+    “Only A are B” means that all B are A.
   example: >-
     ==The only== vehicles allowed inside are ambulances, so any vehicle allowed inside is an
     ambulance.
@@ -360,7 +360,7 @@
     At most one of the two. If one holds, the other does not; but if one fails, the other may fail
     as well.
   example: >-
-    You may take the bonus or the extra leave, but ==not both==. You may also decline them.
+    You may take the bonus or the extra leave, but ==not both==. You are also free to take neither.
 
 - id: c_qualifiers_046
   front: Primarily
@@ -376,7 +376,7 @@
     With nothing else involved. It is far stronger than *primarily*: one other contributing factor
     makes the claim false.
   example: >-
-    If places are awarded ==solely== on marks, the interview can count for nothing.
+    Places are awarded ==solely== on the written test, so the interview counts for nothing.
 
 - id: c_qualifiers_048
   front: Partly

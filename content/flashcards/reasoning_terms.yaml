@@ -257,8 +257,8 @@
 - id: c_reasoning_terms_031
   front: Post hoc fallacy
   back: >-
-    Concluding that one event caused another merely because it came first. A cause must not come
-    after its effect, but order alone proves nothing more.
+    Concluding that one event caused another merely because it came first. A cause cannot follow its
+    effect, but coming earlier does not make something the cause.
   example: >-
     “I changed my bat and then scored a century, so ==the new bat did it==.”
 
@@ -359,8 +359,8 @@
 - id: c_reasoning_terms_043
   front: Appeal to ignorance
   back: >-
-    Treating a lack of proof against a claim as proof of it, or the reverse. Finding nothing counts
-    only if a search would probably have found something.
+    Treating a claim as true because it has not been disproved, or as false because it has not been
+    proved. Finding nothing counts as evidence only after a proper search.
   example: >-
     “==Nobody has shown that the dye is harmful==, so it is safe.” Nobody has tested it, either.
 
@@ -517,14 +517,14 @@
     Disproving a claim by showing that it leads to a contradiction or an absurdity. The writer
     supposes the claim only in order to reject it.
   example: >-
-    Suppose there were a largest whole number. ==Adding one would give a larger==, so there cannot
-    be.
+    Suppose there were a largest whole number. ==Adding one would give a number larger than the
+    largest==, so no such number exists.
 
 - id: c_reasoning_terms_063
   front: Regression to the mean
   back: >-
     The tendency of an extreme result, when partly due to luck, to be followed by a more ordinary
-    one. Whatever was done in between gets undeserved credit.
+    one. Whatever was done in between may wrongly get the credit or blame.
   example: >-
     After her worst round ever, the golfer bought new shoes and improved, ==as she probably would
     have anyway==.

@@ -140,16 +140,16 @@
 - id: c_relationships_018
   front: Unit and quantity
   back: >-
-    A standard amount and what it is an amount of. The unit expresses the measurement; it does not
-    take it.
+    A standard amount and the quantity that is measured in it. Keep the unit apart from the
+    instrument that does the measuring.
   example: >-
     ==Litre : volume== is like watt : power. Clock : time names an instrument instead.
 
 - id: c_relationships_019
   front: Field and subject
   back: >-
-    A branch of knowledge and what it studies. Word roots help, but watch for look-alikes such as
-    *etymology*, the study of word origins.
+    A branch of knowledge and what it studies. Word roots help, but watch for look-alikes:
+    *entomology* studies insects, and *etymology* the origins of words.
   example: >-
     ==Entomology : insects== follows the same pattern as seismology : earthquakes.
 
@@ -231,12 +231,13 @@
     changes the speed instead.
 
 - id: c_relationships_029
-  front: Action and emotion
+  front: Adjective and subject
   back: >-
-    The first is an outward sign of the second. The action shows the feeling; it is not what causes
-    it.
+    The first means “relating to” the second, often through a Latin or Greek root. An adjective that
+    merely describes the noun does not match.
   example: >-
-    ==Wince : pain== pairs with blush : embarrassment. Insult : anger gives a cause instead.
+    ==Lunar : moon== matches dental : teeth. Bright : sun fails, because *bright* does not mean
+    “relating to the sun”.
 
 - id: c_relationships_030
   front: Symbol and idea
@@ -250,10 +251,11 @@
 - id: c_relationships_031
   front: Sign and condition
   back: >-
-    The first is evidence of the second and is usually produced by it. Your reasoning runs from the
-    sign, though the causation runs towards it.
+    The first is outward evidence of the second. The condition produces the sign, so a pair whose
+    first word is the cause runs the wrong way.
   example: >-
-    ==Yawn : drowsiness== works like smoke : fire; you detect the second by noticing the first.
+    ==Yawn : drowsiness== works like blush : embarrassment. Insult : anger begins with a cause
+    instead.
 
 - id: c_relationships_032
   front: Creature and home
@@ -421,8 +423,8 @@
 - id: c_relationships_052
   front: Stages in a sequence
   back: >-
-    One thing regularly comes before the other in a process, without causing it. Match both the
-    order and the distance between the stages.
+    One thing regularly comes before the other in a process. The link is their position, so match
+    both the order and the distance between the stages.
   example: >-
     ==Sowing : harvest== runs from first stage to last, as does enrolment : graduation.
 
@@ -536,8 +538,8 @@
 - id: c_relationships_066
   front: Corresponding parts
   back: >-
-    Two parts that do the same job in different creatures or systems. They are matched by function
-    and may look nothing alike.
+    A part and its owner, matched with the part that does the same job in another creature or
+    system. The two parts share a function but may look nothing alike.
   example: >-
     ==Gill : fish== matches lung : mammal, because each names the organ with which that creature
     breathes.

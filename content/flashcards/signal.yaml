@@ -210,8 +210,8 @@
 - id: c_signal_027
   front: While
   back: >-
-    Can mean *during*, *whereas* or *although*. At the start of an argument it often concedes a
-    point, and the writer’s view arrives after the comma.
+    Can mean *during the time that*, *whereas* or *although*. At the start of an argument it often
+    concedes a point, and the writer’s view arrives after the comma.
   example: >-
     ==While== the plan has its attractions, it would cost far more than we can raise.
 

@@ -276,7 +276,7 @@
     Recognising the worth of something with pleasure. It is milder than *laudatory* and leaves room
     for small criticisms, so it often fits a favourable review.
   example: >-
-    The notice is ==appreciative==, dwelling on the singer’s control while mentioning a slightly
+    The review is ==appreciative==, dwelling on the singer’s control while mentioning a slightly
     hurried finish.
 
 - id: c_tone_034
@@ -469,8 +469,8 @@
     Committed to one side and unfair to the other. Having an opinion is not enough; look for
     evidence judged by a double standard.
   example: >-
-    The ==partisan== commentator put every home wicket down to bad luck and every visiting wicket
-    down to brilliant bowling.
+    The ==partisan== commentator called the home side’s dropped catches bad luck and the visitors’
+    dropped catches incompetence.
 
 - id: c_tone_057
   front: Exasperated
