@@ -18,7 +18,7 @@ strategyNote: |-
   2. Try I as the cause of II, then II as the cause of I. A short chain of ordinary steps counts as a link.
   3. Test the link against the details. The dates, the place, the people affected and the direction of change must all fit.
   4. If there is no link and both are triggers, they are independent causes.
-  5. If there is no link and both are effects, name the likeliest trigger of each. The same trigger means a common cause; different triggers mean independent causes lie behind them.
+  5. If there is no link and both are effects, name the likeliest trigger of each. If it is the same trigger, they are effects of a common cause; if not, they are effects of independent causes.
   Choose the most plausible reading, not one that you could defend with an invented story. When one statement explains the other well, do not go looking for a hidden third event.
   The order of printing tells you nothing. An announcement can have effects before it comes into force, and a single trigger can push two figures in opposite directions. Above all, remember that ==a shared result is not a shared cause==: a frost and an import ban may both make fruit dearer, yet neither has anything to do with why the other happened.
 workedExamples:
@@ -33,7 +33,7 @@ workedExamples:
       - heading: Try both directions
         text: This month’s purchases cannot have started last month’s fire. But ==losing the only local depot== would send every buyer elsewhere.
       - heading: Give the answer
-        text: II is the cause and I is its effect, although it is printed second.
+        text: Although it is printed second, II is the cause, and I is its effect.
   - level: medium
     problem: |-
       I. Stationers near a university sold out of clear pencil pouches in the week before the examinations.

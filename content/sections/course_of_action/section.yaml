@@ -19,7 +19,7 @@ strategyNote: |-
   4. Check its size. It should not do more damage than it prevents, or reward the very behaviour that it is meant to stop.
   5. Start afresh with II. Two actions can both follow even if one is better, or would make the other unnecessary.
   An action need not solve the whole problem. Relief for the victims counts, and so does preventing a repeat. To reject an action, you should be able to ==point to the detail that defeats it==: wrong cause, wrong group, too late, already tried, unworkable or out of proportion.
-  Do not judge by tone. A ban, a closure or a recall is right when the danger is serious and the measure is aimed at it. An inquiry is useless when the answer is already known, and training does nothing for people who know what to do but gain by not doing it. Beware, too, of an action that repeats the words of the problem while changing nothing, and do not dismiss one merely because it works at a distance.
+  Do not judge by tone. A ban, a closure or a recall is right when the danger is serious and the measure is aimed at it. An inquiry is useless when the answer is already known, and training does nothing for people who know what to do but gain by not doing it. Beware, too, of an action that repeats the words of the problem while changing nothing, and do not dismiss one merely because it works indirectly.
 workedExamples:
   - level: easy
     problem: |-

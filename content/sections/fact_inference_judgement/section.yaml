@@ -30,7 +30,11 @@ workedExamples:
       2. Closing the pool every Sunday is a foolish way to save on wages.
       3. With schools about to break up, the morning sessions are likely to be full by May.
       4. The swimming coach told a reporter that the changing rooms were a disgrace.
-      Sequences: FJIJ, FJIF, FIJF, IJFJ
+      Sequences:
+      A. FJIJ
+      B. FJIF
+      C. FIJF
+      D. IJFJ
     prompt: Which sequence classifies the four statements?
     steps:
       - heading: Start with the plainest
@@ -38,14 +42,18 @@ workedExamples:
       - heading: Confirm the forecast
         text: Statement 3 moves from the known school calendar to unknown attendance in May. It is an Inference, as both remaining sequences say.
       - heading: Ask who is speaking
-        text: “A disgrace” is the coach’s opinion. The writer claims only ==that the coach said it==, which can be checked. Statement 4 is a Fact, and the answer is FJIF.
+        text: “A disgrace” is the coach’s opinion. The writer claims only ==that the coach said it==, which can be checked. Statement 4 is a Fact, and the answer is B, FJIF.
   - level: medium
     problem: |-
       1. Under the zoo’s licence, every enclosure must be inspected by a vet once a month.
       2. The otters must have left through the drain, as the fence is intact and the grating is loose.
       3. The zoo must stop treating repairs as something that can wait for a good year.
       4. Two of the five otters were found in a nearby canal on Tuesday morning.
-      Sequences: JIJF, FIJF, FFJF, JFJF
+      Sequences:
+      A. JIJF
+      B. FIJF
+      C. FFJF
+      D. JFJF
     prompt: Which sequence classifies the four statements?
     steps:
       - heading: See where sequences differ
@@ -53,21 +61,25 @@ workedExamples:
       - heading: Read the first “must”
         text: In statement 1 the obligation belongs to the licence. You could read the licence and check, so this is a Fact. In statement 3, by contrast, the demand is the writer’s own.
       - heading: Read the second “must”
-        text: Nobody saw the otters leave. Statement 2 ==works out their route from the fence and the grating==, so it is an Inference. The answer is FIJF.
+        text: Nobody saw the otters leave. Statement 2 ==works out their route from the fence and the grating==, so it is an Inference. The answer is B, FIJF.
   - level: hard
     problem: |-
       1. That the observatory’s clock will never run again is the conclusion recorded in a repairer’s report of 1998.
       2. Its wheels being numbered in two different styles, the clock passed through a second workshop at some point.
       3. The 26 years that the clock has spent in a crate are 26 more than its maker’s work deserved.
       4. The pendulum, 1.4 metres long, is stored separately in the director’s office.
-      Sequences: IIJF, FIJF, IFFF, FFFF
+      Sequences:
+      A. IIJF
+      B. IFFF
+      C. FIJF
+      D. FFFF
     prompt: Which sequence classifies the four statements?
     steps:
       - heading: Find the main verb
-        text: Statement 1 opens like a prediction, but its main claim is that this conclusion “is recorded” in a report. The report can be read, so it is a Fact.
+        text: Statement 1 opens like a prediction, but its main claim is that a report of 1998 records this conclusion. The report can be read, so it is a Fact.
       - heading: Separate evidence from claim
         text: In statement 2 the numbering can be seen, but the second workshop cannot. It is ==a conclusion drawn from the numbering==, even though no “so” or “probably” warns you.
       - heading: Look past the figures
         text: The 26 years in statement 3 can be checked. What the maker’s work “deserved” cannot, and that is the point of the sentence. It is a Judgement.
       - heading: Give the answer
-        text: Statement 4 gives a length and a location, both open to observation. The sequence is FIJF.
+        text: Statement 4 gives a length and a location, both open to observation. The answer is C, FIJF.

@@ -67,7 +67,7 @@ workedExamples:
       - heading: Name the two averages
         text: The college’s figure is an average over groups. The survey’s figure is an average over students.
       - heading: Try small numbers
-        text: Take one group of 30 and three groups of 10. The average group has 15 members. But thirty students answer “30” and thirty answer “10”, so the average answer is 20.
+        text: Take three groups of 30 and five groups of 6. That is 120 students in eight groups, an average of 15. But ninety students answer “30” and only thirty answer “6”, so the average answer is 24. Both figures can be true.
       - heading: Test the best rival
         text: A survey invites the charge of a biased sample. But every student was asked, so nobody was left out. The trouble lies in how the answers were combined.
       - heading: Clear the other two

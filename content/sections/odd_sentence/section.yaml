@@ -21,7 +21,7 @@ strategyNote: |-
 workedExamples:
   - level: easy
     problem: |-
-      A. The upper one is thin, and its gills of folded paper are there only to catch dust.
+      A. The upper one is thin, and its paper pleats are there only to catch dust.
       B. Kamble’s workshop sells its air filters mostly to garages, which order them by the hundred.
       C. Each air filter made in Kamble’s workshop has two layers with quite different jobs.
       D. Between them, the two leave the air both clean and free of smell.

@@ -21,10 +21,10 @@ workedExamples:
   - level: easy
     problem: |-
       A town library abolished its fines, expecting to lose a good many books. Instead, volumes that had been missing for years began to appear in the returns box. Borrowers explained that they had always meant to bring them back, but that each passing week had made the sum owed larger and the visit to the desk more embarrassing. _____
-      (A) The fines had brought in less than they cost to collect.
-      (B) The fines had been keeping out the books they were meant to bring in.
-      (C) The fines had been too small for most borrowers to notice.
-      (D) The fines had fallen hardest on the families with the most children.
+      A. The fines had brought in less than they cost to collect.
+      B. The fines had been keeping out the books they were meant to bring in.
+      C. The fines had been too small for most borrowers to notice.
+      D. The fines had fallen hardest on the families with the most children.
     prompt: Which sentence best completes the paragraph?
     steps:
       - heading: Find the surprise
@@ -34,14 +34,14 @@ workedExamples:
       - heading: Test the options
         text: Collection costs and large families are new subjects. Fines too small to notice would not have embarrassed anyone.
       - heading: Choose the answer
-        text: The answer is (B). The fines had been keeping the books out.
+        text: The answer is B. The fines had been keeping the books out.
   - level: medium
     problem: |-
       A translator of menus can usually find an English word for each ingredient, and a patient one can explain each method of cooking. _____ A diner may be told, quite correctly, that he is getting rice boiled soft with lentils, and still have no idea that this is what a mother makes for a child with a fever, or what one longs for on the first wet evening of the year.
-      (A) What she cannot convey is how different the dish is from one kitchen to the next.
-      (B) What she must resist is the urge to make a plain dish sound grand.
-      (C) What she cannot supply is the place that a dish holds in people’s lives.
-      (D) What she most often gets wrong is the name of a local grain or pulse.
+      A. What she cannot convey is how different the dish is from one kitchen to the next.
+      B. What she must resist is the urge to make a plain dish sound grand.
+      C. What she cannot supply is the place that a dish holds in people’s lives.
+      D. What she most often gets wrong is the name of a local grain or pulse.
     prompt: Which sentence best fills the gap?
     steps:
       - heading: Read before the gap
@@ -51,21 +51,21 @@ workedExamples:
       - heading: Check both sides
         text: Variation between kitchens makes the right turn, but the example shows no variation. Nothing is made to sound grand, and “quite correctly” excludes a wrong name.
       - heading: Choose the answer
-        text: The answer is (C). It makes the turn and announces exactly what the example shows.
+        text: The answer is C. It makes the turn and announces exactly what the example shows.
   - level: hard
     problem: |-
       _____ The old footbridge swayed and had a single rope for a handrail, and in forty years nobody fell from it. People crossed one at a time, in daylight, watching their feet. Its replacement is broad, rigid and railed on both sides, and meets every standard that the old one failed. People cross it at night, on motorcycles, while talking on the telephone. The clinic at its eastern end has had to order more plaster.
-      (A) A structure that looks unsafe is often sounder than it appears.
-      (B) Safety standards tend to be written with yesterday’s accidents in mind.
-      (C) People seldom value an improvement for as long as its builders hope.
-      (D) A visible danger can protect people by keeping them careful.
+      A. A structure that looks unsafe is often sounder than it appears.
+      B. Safety standards tend to be written with yesterday’s accidents in mind.
+      C. People seldom value an improvement for as long as its builders hope.
+      D. A visible danger can protect people by keeping them careful.
     prompt: Which sentence best opens the paragraph?
     steps:
       - heading: Compare the two cases
-        text: The frightening bridge caused no injuries. The reassuring one causes many.
+        text: Nobody fell from the frightening bridge. The clinic’s order for plaster tells you that people are breaking bones on the reassuring one.
       - heading: Find what explains it
         text: Each bridge is followed by a sentence on ==how people behave on it==. They took care on the first and take none on the second.
       - heading: Reject the near miss
         text: It is tempting to say that the old bridge was sounder than it looked. But its record is credited to careful walkers, and that opening would leave the new bridge with no purpose. How standards are written and whether people are grateful are never discussed.
       - heading: Choose the answer
-        text: The answer is (D). It accounts for both bridges.
+        text: The answer is D. It accounts for both bridges.

@@ -35,7 +35,7 @@ workedExamples:
   - level: medium
     problem: |-
       A. The second group did go faster, but only for the first week.
-      B. Neither, it seemed, could be hurried for long by money alone.
+      B. Neither, to judge by these results, could be hurried for long by money alone.
       C. A packing firm offered a bonus for speed to both its veterans and its recruits.
       D. By the end of the month they had slipped back to their old pace, which the veterans had never left.
     prompt: Put the sentences in order to form a paragraph.
@@ -43,14 +43,14 @@ workedExamples:
       - heading: Set the scene
         text: C introduces the firm, the bonus and two groups of workers. Every other sentence relies on it.
       - heading: Notice the competition
-        text: Both “The second group” and “Neither” could refer to the pair in C. Grammar will not choose between them, so look at what each sentence does.
+        text: Both “The second group” and “Neither” could refer to the pair in C. But B also speaks of “these results”, and C reports none, so B must wait.
       - heading: Build the firm pair
         text: In D, “they” slip back to their old pace. They must have speeded up first, so D follows A.
       - heading: Put evidence before verdict
-        text: “Neither, it seemed” ==sums up results for both groups==, and we learn about the veterans only in D. The order is CADB.
+        text: “Neither” ==sums up results for both groups==, and we learn about the veterans only in D. The order is CADB.
   - level: hard
     problem: |-
-      A. A signal that costs nothing can be sent by anyone, and so it soon stops being read.
+      A. A signal that anyone can now send for nothing will, after all, distinguish nobody.
       B. Software has now removed the labour, and applicants have understandably rejoiced.
       C. Employers never valued the covering letter much for what it said.
       D. They may be celebrating the loss of their best means of standing out.
@@ -58,10 +58,10 @@ workedExamples:
     prompt: Put the sentences in order to form a paragraph.
     steps:
       - heading: Doubt the grand opener
-        text: A sounds like a beginning, but nothing picks it up. Neither the employers’ indifference to what a letter said nor “the labour” follows from it. Keep it aside.
+        text: A is broad enough to sound like a beginning. But “after all” gives a reason for something already said, and “now” needs a change to have been described. Keep it aside.
       - heading: Complete the contrast
         text: C says what employers did not value, and E says what they did. They form a pair, and C needs nothing before it.
       - heading: Look for reworded links
         text: “The labour” in B is the evening of writing in E. “Celebrating” in D rewords “rejoiced” in B. That gives C, E, B, D.
       - heading: Ask what needs explaining
-        text: D makes a surprising claim, and A ==supplies the reason for it==. Placed before D, it would cut “They” off from the applicants. The order is CEBDA.
+        text: D makes a surprising claim, and A ==supplies the reason for it==, with “distinguish nobody” answering “standing out”. Placed before D, it would cut “They” off from the applicants. The order is CEBDA.

@@ -20,7 +20,7 @@ strategyNote: |-
 workedExamples:
   - level: easy
     problem: |-
-      Lighthouse keepers were expected to vanish without loss once the lamps could run themselves, and the lamps have indeed burned as steadily as ever. But keepers also noticed overturned dinghies, reported fog banks and gave tea to stranded walkers. None of this was in their job description, so none of it was counted when the posts were abolished.
+      Nobody expected to miss lighthouse keepers once the lamps could run themselves, and the lamps have indeed burned as steadily as ever. But keepers also noticed overturned dinghies, reported fog banks and gave tea to stranded walkers. None of this was in their job description, so none of it was counted when the posts were abolished.
       A. Automatic lighthouses have proved less dependable than the keepers whom they replaced.
       B. Automation took over the keepers’ official task but not the other useful things they did.
       C. Lighthouse keepers spent too much of their time on matters outside their official duties.

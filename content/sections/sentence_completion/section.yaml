@@ -38,8 +38,14 @@ workedExamples:
   - level: medium
     problem: |-
       The treasurer’s reputation for _____ was so firmly established that when she, of all people, proposed an expensive new clubhouse, the members concluded that it must be _____ and voted for it at once.
-      First blank: extravagance, thrift, tact
-      Second blank: indispensable, unaffordable, ornamental
+      First blank:
+      A. extravagance
+      B. thrift
+      C. tact
+      Second blank:
+      A. indispensable
+      B. unaffordable
+      C. ornamental
     prompt: Which word best fills each blank?
     steps:
       - heading: Start with the firmer clue
@@ -50,7 +56,7 @@ workedExamples:
         text: If even a famous saver wants to spend, the need must be real. The answer is “thrift” and “indispensable”.
   - level: hard
     problem: |-
-      The finding that the island’s songbirds sing just as elaborately when reared in soundproof rooms is awkward for those who have held up their song as a triumph of _____.
+      The finding that the island’s songbirds sing just as elaborately when reared alone in soundproof rooms is awkward for those who have held up their song as a triumph of _____.
       A. instinct
       B. imitation
       C. stamina

@@ -64,7 +64,7 @@ workedExamples:
       - heading: Find the gap
         text: The two sets of books may have differed in some way other than paper and screen. Any difference that favoured the paper books would explain the result away.
       - heading: Test each difference
-        text: A does not help, because errors were counted per page. B means that the paper books had fewer errors to begin with, which weakens the argument. D concerns how the books were received, not how well they were checked.
+        text: A does not help, because errors were counted per page. B suggests that the paper books had fewer errors to begin with, which weakens the argument. D concerns how the books were received, not how well they were checked.
       - heading: Join the two facts
         text: C sounds like bad news. But books that arrive late are read close to the deadline, when proofreaders miss more.
       - heading: Choose the answer

@@ -22,8 +22,8 @@ workedExamples:
       The swimming coach *runs* a small bakery in the off season.
       A. She *runs* five kilometres before every training session.
       B. The road *runs* beside the canal as far as the mill.
-      C. His aunt *runs* the only hostel in the valley.
-      D. The dye *runs* if the cloth is washed in hot water.
+      C. The dye *runs* if the cloth is washed in hot water.
+      D. His aunt *runs* the only hostel in the valley.
     prompt: Which sentence uses “run” in the same sense as the first sentence?
     steps:
       - heading: Find the object
@@ -31,7 +31,7 @@ workedExamples:
       - heading: Supply your own word
         text: She “manages” the bakery.
       - heading: Try it in each
-        text: An athlete moves quickly, a road extends and a dye spreads. Only a hostel is managed, so the answer is the sentence about the aunt.
+        text: An athlete moves quickly, a road extends and a dye spreads. Only a hostel is managed, so the answer is D.
   - level: medium
     problem: |-
       A. The fields *yield* two crops of rice a year.
@@ -45,7 +45,7 @@ workedExamples:
       - heading: Test the meanings
         text: “Yield” can mean produce, give way or give up. “Yield the floor” may be unfamiliar, but it is simply a case of giving something up.
       - heading: Name the intended word
-        text: A guard who surrendered his stick would frighten nobody. He ==wielded== it, so the sentence about the guard is the answer.
+        text: A guard who surrendered his stick would frighten nobody. He ==wielded== it, so the answer is C.
   - level: hard
     problem: |-
       The landlord’s long silence *afforded* the tenants an excuse for not paying.
@@ -60,6 +60,6 @@ workedExamples:
       - heading: Define it exactly
         text: The silence ==provided them with== an excuse.
       - heading: Set aside the topic
-        text: The sentence about rents shares the tenants but means “have enough money for”. The other two with “can” mean “risk” and “spare”.
+        text: A also mentions tenants, but there the word means “have enough money for”. In B it means “risk”, and in D “spare”.
       - heading: Confirm the match
-        text: The deck provides passengers with shelter. The subject is quite different, but the sense is the same, so that sentence is the answer.
+        text: The deck provides passengers with shelter. The subject is quite different, but the sense is the same. The answer is C.
