@@ -40,7 +40,7 @@ workedExamples:
       A college wants to shorten the lunchtime queue in its canteen, where students pay at one counter and then collect a freshly made dosa at another. It will install a second cash till, which will double the number of students who can pay each minute. Students will therefore get their lunch sooner.
       A. The second till will need an extra cashier on the payroll.
       B. Many students bring lunch from home because they dislike dosas.
-      C. Students who have paid already stand waiting for the cooks to catch up.
+      C. Even now, students who have paid stand waiting for the cooks to catch up.
       D. The canteen is almost empty at breakfast and in the evening.
     prompt: Which option, if true, most strongly suggests that the plan will fail?
     steps:
