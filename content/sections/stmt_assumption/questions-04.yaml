@@ -12,17 +12,16 @@
       rationale: >-
         A precaution can be adopted before any theft has taken place.
     - text: >-
-        Passengers may be unable to get their luggage back without the key.
+        Passengers may be charged a fee for replacing a key that they lose.
       holds: false
       distractorType: not_required
       rationale: >-
-        Even if staff can open a locker for its owner, a numbered key in a stranger’s hands would
-        be a risk.
+        Even if keys are replaced free, a numbered key in a stranger’s hands would be a risk.
   explanation: >-
     The advice assumes that a key might go astray and that a number might be forgotten. Neither
     claim says that. Both are mildly worded and could well be true, but ==likely is not the same
-    as needed==: the sticker makes sense at a station with no thefts and a master key in the
-    office.
+    as needed==: the sticker makes sense at a station with no thefts and no charge for a lost
+    key.
 
 - id: q_stmt_assumption_0082
   difficulty: hard
