@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Lets you save your score card to Photos.' },
   },
   android: {
     package: APPLICATION_ID,

@@ -13,13 +13,13 @@ const FAILURES = {
   newer: {
     title: 'Your progress needs a newer app',
     message:
-      'It was saved by a later version. Update the app to open it, or carry on with separate progress until then. The saved file stays untouched.',
+      'It was saved by a later version. It stays untouched, and opens again once you update the app. Until then you can carry on with separate progress, which is not merged into it.',
     offersRecovery: true,
   },
   unreadable: {
     title: 'Your progress can’t be opened',
     message:
-      'The saved file could not be read, and it stays untouched. Try again, or carry on with separate progress. You can then restore a backup from Settings.',
+      'The saved file could not be read, and it stays untouched. Try again, or carry on with separate progress and restore a backup from Settings. If the saved file opens later, the app goes back to it.',
     offersRecovery: true,
   },
   content: {

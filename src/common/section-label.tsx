@@ -1,4 +1,6 @@
 import type { SectionSummary } from '../db/content';
+import type { Session } from '../domain/session';
+import { MODE_TITLES } from '../domain/session-modes';
 import { useAppSelector } from '../store/hooks';
 import { Tile } from '../ui/artwork';
 import { GROUP_STYLES } from '../ui/group-styles';
@@ -31,4 +33,10 @@ export function SectionLabel({ sectionId, detail, isSpread }: SectionLabelProps)
       {detail && !isLargeText && <Caption>{detail}</Caption>}
     </Row>
   );
+}
+
+/** Returns a title such as “Practice · Weaken”, with the session's section if it has one. */
+export function useSessionTitle({ mode, sectionId }: Pick<Session, 'mode' | 'sectionId'>) {
+  const section = useAppSelector(({ sections }) => sections.find(({ id }) => id === sectionId));
+  return { title: [MODE_TITLES[mode], section?.title].filter(Boolean).join(' · '), section };
 }

@@ -7,7 +7,7 @@ import {
 } from './backup-format';
 import type { Database } from './database';
 import { getAnswerTotals } from './progress';
-import { removeRetiredQuestions } from './sessions';
+import { removeRetiredQuestions } from './retired-questions';
 import type { LocalDate } from '../domain/calendar';
 import { sumBy } from '../domain/collections';
 

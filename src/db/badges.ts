@@ -43,8 +43,10 @@ const METRIC_QUERIES: Record<BadgeMetric, (database: Database) => Promise<number
   },
 };
 
-export function listEarnedBadges(database: Database) {
-  return database.selectFrom('badge').selectAll().orderBy('unlockedOn').execute();
+/** Lists the earned badges in the order of `BADGE_IDS`, easiest first. */
+export async function listEarnedBadges(database: Database) {
+  const badges = await database.selectFrom('badge').selectAll().execute();
+  return BADGE_IDS.flatMap((badgeId) => badges.filter(({ id }) => id === badgeId));
 }
 
 /** Returns each badge that is not yet earned, with the current value of its metric. */

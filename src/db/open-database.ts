@@ -2,7 +2,7 @@ import { sql, type Dialect } from 'kysely';
 
 import { createDatabase, type Database } from './database';
 import { migrateDatabase, NewerDatabaseError } from './migrations';
-import { removeRetiredQuestions } from './sessions';
+import { removeRetiredQuestions } from './retired-questions';
 
 /** The SQLite files of the app, by file name. */
 export interface DatabaseFiles {
@@ -54,7 +54,8 @@ async function installContent(database: Database, files: DatabaseFiles): Promise
     await transaction.deleteFrom('installedContent').execute();
     await transaction.insertInto('installedContent').values({ fileName }).execute();
   });
-  if (installed) await files.delete(installed.fileName);
+  // The older copy is already gone if the other learner's file was opened first.
+  if (installed) await files.delete(installed.fileName).catch(() => undefined);
 }
 
 /** Opens and migrates the learner's file and attaches the content. It never deletes user data. */

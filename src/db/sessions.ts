@@ -111,22 +111,3 @@ export async function getBestChallengePoints(database: Database, exceptSessionId
     .executeTakeFirstOrThrow();
   return points;
 }
-
-/** Removes retired questions from unfinished sessions, and abandons a session that has none left. */
-export async function removeRetiredQuestions(database: Database): Promise<void> {
-  const unfinishedIds = database
-    .selectFrom('session')
-    .select('id')
-    .where('status', '=', 'in_progress');
-  await database
-    .deleteFrom('sessionQuestion')
-    .where('sessionId', 'in', unfinishedIds)
-    .where('questionId', 'not in', database.selectFrom('question').select('id'))
-    .execute();
-  await database
-    .updateTable('session')
-    .set({ status: 'abandoned' })
-    .where('status', '=', 'in_progress')
-    .where('id', 'not in', database.selectFrom('sessionQuestion').select('sessionId'))
-    .execute();
-}

@@ -5,6 +5,11 @@ import type { AnswerTimes, Candidate } from './selection';
 export const DAILY_SLOTS = ['am', 'pm'] as const;
 export type DailySlot = (typeof DAILY_SLOTS)[number];
 
+export const DAILY_TITLES: Record<DailySlot, string> = {
+  am: 'Question of the Day',
+  pm: 'Evening question',
+};
+
 export const EVENING_START_HOUR = 17;
 
 export function getOpenSlot(hour: number): DailySlot {

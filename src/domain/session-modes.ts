@@ -52,7 +52,7 @@ export const TEST_DIFFICULTY_MIXES: Record<TestMode, Record<Difficulty, number>>
 
 /** A test grades its drafts at submission. Every other mode gives feedback after each answer. */
 export function isTestMode(mode: SessionMode): mode is TestMode {
-  return mode === 'mock' || mode === 'exam';
+  return TEST_MODES.some((testMode) => testMode === mode);
 }
 
 export function isTimedMode(mode: SessionMode): mode is TimedMode {
@@ -60,7 +60,7 @@ export function isTimedMode(mode: SessionMode): mode is TimedMode {
 }
 
 export function isOneQuestionMode(mode: SessionMode): boolean {
-  return mode === 'daily' || mode === 'single';
+  return ONE_QUESTION_MODES.some((oneQuestionMode) => oneQuestionMode === mode);
 }
 
 export function getSecondsPerQuestion(mode: TestMode): number {

@@ -24,6 +24,8 @@ function speakChunk(chunk: string, rate: number): Promise<'done' | 'stopped' | '
     Speech.speak(chunk, {
       language: 'en',
       rate,
+      // In the app's own audio session, the iOS silent switch would mute the voice.
+      useApplicationAudioSession: false,
       onDone: () => resolve('done'),
       onStopped: () => resolve('stopped'),
       onError: () => resolve('failed'),

@@ -54,7 +54,7 @@ export function setForeground(isForeground: boolean): AppThunk {
     dispatch(checkClock());
     dispatch(foregroundChanged(isForeground));
     if (isForeground) {
-      void dispatch(syncReminders());
+      void dispatch(syncReminders({ onlyIfPermissionChanged: true }));
     } else {
       dispatch(stopSpeech());
       void dispatch(flushWrites());

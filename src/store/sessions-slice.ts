@@ -12,6 +12,12 @@ interface SessionsState extends SessionContent {
 
 const initialState: SessionsState = { byId: {}, questions: {}, passages: {} };
 
+function findRunningTest({ byId }: SessionsState): Session | undefined {
+  return Object.values(byId).find(
+    ({ mode, status }) => isTestMode(mode) && status === 'in_progress',
+  );
+}
+
 export const sessionsSlice = createSlice({
   name: 'sessions',
   initialState,
@@ -27,11 +33,14 @@ export const sessionsSlice = createSlice({
   },
   extraReducers: (builder) => builder.addCase(progressReplaced, () => initialState),
   selectors: {
-    selectRunningTest: ({ byId }) =>
-      Object.values(byId).find(({ mode, status }) => isTestMode(mode) && status === 'in_progress'),
+    selectRunningTest: findRunningTest,
+    /** Whether the question is in the running test, so that no other screen may reveal its key. */
+    selectIsWithheld: (state, id: string) =>
+      findRunningTest(state)?.items.some(({ questionId }) => questionId === id) ?? false,
     selectHasRunningCountdown: ({ byId }) => Object.values(byId).some(isCountdownRunning),
   },
 });
 
 export const { sessionLoaded, sessionChanged } = sessionsSlice.actions;
-export const { selectRunningTest, selectHasRunningCountdown } = sessionsSlice.selectors;
+export const { selectRunningTest, selectIsWithheld, selectHasRunningCountdown } =
+  sessionsSlice.selectors;

@@ -6,13 +6,19 @@ import { enqueueWrite } from './writes';
 import { saveSettings } from '../db/settings';
 import { listReminders, type Settings } from '../domain/settings';
 
-/** Makes the scheduled reminders match the settings and the permission. Calls run in order. */
-export function syncReminders(): AppThunk<Promise<void>> {
+/**
+ * Makes the scheduled reminders match the settings and the permission. Calls run in order. After a
+ * return to the foreground, pass `onlyIfPermissionChanged`: Android can deliver a reminder late, and
+ * scheduling it again in that interval would move it to the next day.
+ */
+export function syncReminders({ onlyIfPermissionChanged = false } = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { reminders }, reminderQueue }) => {
     const isSynced = await reminderQueue.add(async () => {
       const hasPermission = await reminders.hasPermission();
+      const { device, settings } = getState();
+      if (onlyIfPermissionChanged && hasPermission === device.hasNotificationPermission) return;
+      await reminders.replaceReminders(hasPermission ? listReminders(settings) : []);
       dispatch(notificationPermissionChecked(hasPermission));
-      await reminders.replaceReminders(hasPermission ? listReminders(getState().settings) : []);
     });
     if (!isSynced) dispatch(showError('Couldn’t update your reminders.'));
   };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,10 +16,13 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** Shown for as long as it is mounted. Back, or a tap on the scrim, calls `onClose`. */
+/** Shown while it is mounted on the focused screen. Back, or a tap on the scrim, calls `onClose`. */
 export function BottomSheet({ onClose, actions, children }: BottomSheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // A modal would otherwise stay above a screen that a reminder tap opens.
+  if (!isFocused) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <Stack fill justify="flex-end" style={{ paddingTop: insets.top + SPACING.xxl }}>

@@ -22,17 +22,17 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, icon, message, action, trailing }: NoticeProps) {
-  const { isCramped } = useTheme();
+  const { usesStackedLayout } = useTheme();
   return (
     <Stack
       gap="md"
       radius="md"
       padding="md"
       background={TONES[tone].fill}
-      style={!isCramped && { flexDirection: 'row', alignItems: 'center' }}
+      style={!usesStackedLayout && { flexDirection: 'row', alignItems: 'center' }}
     >
       <Icon name={icon} color={TONES[tone].icon} size={20} />
-      <Stack fill={!isCramped} align="flex-start">
+      <Stack fill={!usesStackedLayout} align="flex-start">
         <Text>{message}</Text>
         {action && <Stack style={{ marginVertical: -SPACING.sm }}>{action}</Stack>}
       </Stack>

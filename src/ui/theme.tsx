@@ -18,14 +18,21 @@ export interface Theme {
   isLargeText: boolean;
   isNarrow: boolean;
   /** Text takes a line of its own, because a long word would not fit beside controls. */
-  isCramped: boolean;
+  usesStackedLayout: boolean;
 }
 
 function createTheme(scheme: ColorScheme, fontScale: number, width: number): Theme {
   const isNarrow = width < NARROW_WIDTH;
-  const isCramped = width / fontScale < MIN_INLINE_WIDTH;
+  const usesStackedLayout = width / fontScale < MIN_INLINE_WIDTH;
   const isLargeText = fontScale >= LARGE_TEXT_SCALE;
-  return { scheme, colors: COLOR_SCHEMES[scheme], fontScale, isLargeText, isNarrow, isCramped };
+  return {
+    scheme,
+    colors: COLOR_SCHEMES[scheme],
+    fontScale,
+    isLargeText,
+    isNarrow,
+    usesStackedLayout,
+  };
 }
 
 const FIXED_LIGHT_THEME = createTheme('light', 1, NARROW_WIDTH);

@@ -58,6 +58,25 @@ describe('a content update', () => {
     ]);
   });
 
+  test('keeps the current question of a test, and leaves no gap in its positions', async () => {
+    const { database, files } = await openTestDatabase();
+    const { id } = await storeUnfinishedSession(database, QUESTIONS.slice(0, 5), 'mock');
+    files.query('update session set current_index = 3');
+
+    const updated = await updateContent(
+      files,
+      `delete from question where id in ('${QUESTIONS[0].id}', '${QUESTIONS[1].id}')`,
+    );
+
+    const { items, currentIndex } = await findSession(updated, id);
+    expect(items[currentIndex].questionId).toBe(QUESTIONS[3].id);
+    expect(
+      files
+        .query('select position from session_question order by 1')
+        .map(({ position }) => position),
+    ).toEqual([0, 1, 2]);
+  });
+
   test('abandons an unfinished session that has no question left', async () => {
     const { database, files } = await openTestDatabase();
     await storeUnfinishedSession(database, QUESTIONS.slice(0, 1));
@@ -94,7 +113,7 @@ describe('a migration', () => {
     const { database, files } = await openTestDatabase();
     await expect(
       migrateDatabase(database, [...MIGRATIONS, ['create table extra (id)', 'not sql']]),
-    ).rejects.toThrow();
+    ).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
     expect(files.query('pragma user_version')).toEqual([{ user_version: MIGRATIONS.length }]);
     expect(files.query("select name from sqlite_schema where name = 'extra'")).toEqual([]);
   });

@@ -92,3 +92,27 @@ test('cards count toward neither the goal nor the streak', async () => {
   await rateCard('Know');
   expect(phone.files.countRows('day_stat')).toBe(0);
 });
+
+test('Next deck leads through each deck with due cards once', async () => {
+  await launchApp({
+    prepare: async (database) => {
+      for (const deck of ['tone', 'signal']) {
+        for (const [index, { id }] of queryContent(
+          'select id from flashcard where deck = ?',
+          deck,
+        ).entries()) {
+          await saveCardProgress(database, id, {
+            box: 1,
+            dueOn: index === 0 ? '2027-03-15' : '2027-03-20',
+          });
+        }
+      }
+    },
+  });
+  await tap(/^Flashcards/);
+  await tap(/^Tone and attitude words/);
+  await rateCard('Know');
+  await tap('Next deck · 1 due');
+  await rateCard('Know');
+  expect([hasText('Deck done for today'), hasControl(/^Next deck/)]).toEqual([true, false]);
+});

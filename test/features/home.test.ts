@@ -7,7 +7,6 @@ import {
   getContentText,
   hasControl,
   hasText,
-  startTimedMode,
   tap,
 } from '../support/learner';
 import { HOUR, launchApp, MINUTE, Phone, runFor, SECOND } from '../support/phone';
@@ -151,41 +150,6 @@ describe('the daily question', () => {
   });
 });
 
-describe('reminder taps', () => {
-  test('from a cold start open the question once, above Home', async () => {
-    const phone = await launchApp();
-    await phone.kill();
-    phone.fakes.reminders.tapNotification('am');
-    await phone.launch();
-
-    expect(hasControl('Question of the Day', 'heading')).toBe(true);
-    await tap('Back');
-    expect(hasControl('Settings')).toBe(true);
-    await phone.restart();
-    expect(hasControl('Settings')).toBe(true);
-  });
-
-  test('on Monday’s evening reminder at 00:10 open Tuesday’s morning question', async () => {
-    const phone = await launchApp({ time: '2027-03-15T19:00:00+05:30' });
-    await phone.stayInBackground(5 * HOUR + 10 * MINUTE);
-    phone.fakes.reminders.tapNotification('pm');
-    await runFor(100);
-    expect(phone.getLatestSession()).toMatchObject({
-      daily_slot: 'am',
-      started_date: '2027-03-16',
-    });
-  });
-
-  test('leave a running test below the question', async () => {
-    const phone = await launchApp();
-    await startTimedMode('Mock Test');
-    phone.fakes.reminders.tapNotification('am');
-    await runFor(100);
-    await tap('Back');
-    expect(hasText('Question 1 of 25')).toBe(true);
-  });
-});
-
 describe('the weakest section', () => {
   test('needs 10 attempted questions', async () => {
     await launchApp({ prepare: (database) => storeSession(database, TEN_QUESTIONS.slice(1)) });
@@ -238,4 +202,19 @@ test('Smart practice works on a fresh install', async () => {
   await tap(/^Smart practice/);
   expect(hasText('A spread of sections, to find where you lose marks.')).toBe(true);
   expect(hasControl('Question 1 of 10', 'progressbar')).toBe(true);
+});
+
+test('a badge earned on the daily question is presented on Home', async () => {
+  const phone = await launchApp({
+    prepare: async (database) => {
+      for (let day = 9; day < 15; day += 1) {
+        await storeSession(database, [TEN_QUESTIONS[0]], {
+          mode: 'single',
+          date: `2027-03-${String(day).padStart(2, '0')}`,
+        });
+      }
+    },
+  });
+  await answerDailyQuestion(phone);
+  expect(hasControl('7-day streak', 'heading')).toBe(true);
 });

@@ -74,6 +74,14 @@ describe('leaving and resuming', () => {
     expect(phone.files.countRows('attempt')).toBe(1);
   });
 
+  test('a set that is closed with only a draft can be resumed', async () => {
+    const phone = await resumeQuiz(SINGLE_QUESTIONS);
+    await draftAnswer(phone);
+    await tap('Close');
+    await tap('Resume');
+    expect(hasControl('Check answer')).toBe(true);
+  });
+
   test('a set that is closed untouched is not offered again', async () => {
     await resumeQuiz(SINGLE_QUESTIONS);
     await tap('Close');

@@ -101,3 +101,31 @@ test('without a voice, a toast says so', async () => {
     true,
   ]);
 });
+
+test('a cloze passage stops on Next, although it stays on screen', async () => {
+  const { phone, speaker } = await startReading(
+    findQuestions("section_id = 'cloze'", 2),
+    'passage',
+  );
+  await answerQuestion(phone);
+  expect(speaker.isSpeaking).toBe(true);
+  await tap('Next');
+  expect(speaker.isSpeaking).toBe(false);
+});
+
+test('a cloze question is read with the sentence of its blank', async () => {
+  const { speaker } = await startReading(findQuestions("section_id = 'cloze'"));
+  expect(speaker.utterances[0].text).toMatch(/blank.*Which option best fills blank 1/s);
+});
+
+test('a jumble is read in the order on screen', async () => {
+  const { speaker } = await startReading(findQuestions("type = 'order'"));
+  await tap('Move sentence A down');
+  await tap('Read question aloud');
+  expect(
+    speaker.utterances
+      .at(-1)
+      .text.match(/^[A-E](?=\. )/gm)
+      .slice(0, 2),
+  ).toEqual(['B', 'A']);
+});

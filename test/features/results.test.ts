@@ -11,7 +11,7 @@ import {
   tap,
 } from '../support/learner';
 import { launchApp } from '../support/phone';
-import { repeatOutcome, storeSession } from '../support/sessions';
+import { repeatOutcome, storeSession, storeUnfinishedSession } from '../support/sessions';
 
 const QUESTIONS = [
   ...findQuestions("section_id = 'weaken'", 15),
@@ -124,4 +124,21 @@ describe('sharing', () => {
     await shareScore();
     expect(phone.fakes.shareSheet.sharedUris).toHaveLength(1);
   });
+});
+
+test('past Results hide a question of the running test, also in a sibling’s passage', async () => {
+  const blanks = findQuestions("section_id = 'cloze'", 3);
+  await launchApp({
+    prepare: async (database) => {
+      await storeSession(database, blanks, { mode: 'exam' });
+      await storeUnfinishedSession(database, [blanks[1]], 'mock');
+    },
+  });
+  await tap(/^Progress/);
+  await tap(/^Exam Mode, 3 of 3/);
+  await tap(/^Question 1 · /);
+  expect([hasText('(2) _____'), hasText('(3) _____')]).toEqual([true, false]);
+
+  await tap('Next');
+  expect(hasText('Hidden for now')).toBe(true);
 });

@@ -47,6 +47,13 @@ describe('reminders', () => {
     ]);
   });
 
+  test('a return to the foreground leaves the scheduled reminders alone', async () => {
+    const phone = await openSettings({ remindersOn: true });
+    const { scheduled } = phone.fakes.reminders;
+    await phone.stayInBackground(5000);
+    expect(phone.fakes.reminders.scheduled).toBe(scheduled);
+  });
+
   test('switched off, none is scheduled', async () => {
     const phone = await openSettings({ remindersOn: true });
     await tap('Reminders', 'switch');

@@ -41,6 +41,14 @@ test('an image is shared from internal storage, and a cancel is not an error', a
   });
 });
 
+test('the shared image gets exactly one .png extension', async () => {
+  await deviceShareSheet.shareImage('data:image/png;base64,AAAA');
+  const extensionFromLibrary = Platform.OS === 'android' ? '.png' : '';
+  expect(Share.open.mock.lastCall[0].filename + extensionFromLibrary).toBe(
+    'verbal-reasoning-score.png',
+  );
+});
+
 test('a view is captured at the requested number of pixels', async () => {
   await captureView({}, { width: 1080, height: 1350 });
   const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;

@@ -30,7 +30,7 @@ function describeStatus(cards: ScheduledCard[], dueCount: number): string {
 
 function DeckCard({ deck, cards }: { deck: DeckId; cards: ScheduledCard[] }) {
   const navigation = useAppNavigation();
-  const { isNarrow, isLargeText, isCramped } = useTheme();
+  const { isNarrow, isLargeText, usesStackedLayout } = useTheme();
   const dueCount = listDueCards(
     cards,
     useAppSelector(({ day }) => day.date),
@@ -43,7 +43,7 @@ function DeckCard({ deck, cards }: { deck: DeckId; cards: ScheduledCard[] }) {
       aria-label={`${DECK_TITLES[deck]}, ${counts}, ${status}`}
       onPress={() => navigation.navigate('Study', { deck })}
     >
-      <Card style={{ flexDirection: isCramped ? 'column' : 'row' }}>
+      <Card style={{ flexDirection: usesStackedLayout ? 'column' : 'row' }}>
         <Stack justify="center" background={DECK_STYLES[deck].tile}>
           <Artwork name={DECK_STYLES[deck].artwork} width={isNarrow || isLargeText ? 64 : 96} />
         </Stack>

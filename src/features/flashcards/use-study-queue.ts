@@ -26,7 +26,7 @@ export function useStudyQueue(storedCards: ScheduledCard[], deck: DeckId | undef
   );
   const [queue, setQueue] = useState(initialQueue);
   const [missedIds, setMissedIds] = useState<string[]>([]);
-  const [cards, setCards] = useState(storedCards);
+  const [ratedCards, setRatedCards] = useState<Record<string, ScheduledCard>>({});
   const [currentCard, ...laterCards] = queue;
 
   useEffect(() => () => void dispatch(invalidateUserData()), [dispatch]);
@@ -36,14 +36,14 @@ export function useStudyQueue(storedCards: ScheduledCard[], deck: DeckId | undef
     const progress = scheduleCard(currentCard.progress, rating, today);
     const ratedCard = { ...currentCard, progress };
     dispatch(saveCard(currentCard.id, progress));
-    setCards(cards.map((card) => (card.id === ratedCard.id ? ratedCard : card)));
+    setRatedCards({ ...ratedCards, [ratedCard.id]: ratedCard });
     setQueue(rating === 'again' ? [...laterCards, ratedCard] : laterCards);
     if (rating === 'again') setMissedIds([...missedIds, currentCard.id]);
   };
 
   return {
     /** Every card of every deck, with the ratings given so far. */
-    cards,
+    cards: storedCards.map((card) => ratedCards[card.id] ?? card),
     currentCard,
     cardCount: initialQueue.length,
     knownCount: initialQueue.length - queue.length,

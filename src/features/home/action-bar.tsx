@@ -49,7 +49,7 @@ function TimeLeft({ sessionId }: { sessionId: string }) {
   return `${formatCountdown(useRemainingMs(sessionId))} left · `;
 }
 
-export function isFirstDay({ sections }: HomeOverview): boolean {
+export function hasNoAttempts({ sections }: HomeOverview): boolean {
   return sections.every(({ attemptedCount }) => attemptedCount === 0);
 }
 
@@ -85,7 +85,7 @@ export function ActionBar({ overview }: { overview: HomeOverview }) {
       />
     );
   }
-  if (isFirstDay(overview) && firstSection) {
+  if (hasNoAttempts(overview) && firstSection) {
     return (
       <Bar
         title="New here? Begin with a method"

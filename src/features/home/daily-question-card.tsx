@@ -1,5 +1,6 @@
 import { useSection } from '../../common/section-label';
 import type { DailyCard } from '../../db/daily';
+import { DAILY_TITLES } from '../../domain/daily';
 import { Artwork, type ArtworkName } from '../../ui/artwork';
 import { ButtonFace, type ButtonVariant } from '../../ui/button';
 import type { ColorToken } from '../../ui/colors';
@@ -65,7 +66,7 @@ function describeCard({ slot, isCorrect, preview }: DailyCard, sectionTitle: str
 export function DailyQuestionCard({ card, onPress }: { card: DailyCard; onPress: () => void }) {
   const { isLargeText, isNarrow } = useTheme();
   const { style, status, headline, action } = describeCard(card, useSection(card.sectionId).title);
-  const title = card.slot === 'am' ? 'Question of the Day' : 'Evening question';
+  const title = DAILY_TITLES[card.slot];
   return (
     <Touchable
       aria-label={`${title}, ${status}. ${headline}. ${action}`}

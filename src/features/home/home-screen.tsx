@@ -1,9 +1,10 @@
-import { ActionBar, isFirstDay } from './action-bar';
+import { ActionBar, hasNoAttempts } from './action-bar';
 import { DailyQuestionCard } from './daily-question-card';
 import { HabitSummary } from './habit-summary';
 import { SectionsCard } from './sections-card';
 import { TimedModesCard } from './timed-modes-card';
 import { UnfinishedSessions } from './unfinished-sessions';
+import { BadgeSheet } from '../../common/badge-sheet';
 import { QueryStatus } from '../../common/query-status';
 import { useAppNavigation } from '../../common/routes';
 import { Screen } from '../../common/screen';
@@ -77,7 +78,7 @@ function DailyQuestions({ cards, hour }: { cards: DailyCard[]; hour: number }) {
 function Destinations({ overview }: { overview: HomeOverview }) {
   const navigation = useAppNavigation();
   const { mistakeCount, dueCardCount, sections, unfinishedSessions } = overview;
-  const isNew = isFirstDay(overview);
+  const isNew = hasNoAttempts(overview);
   const noMistakes = isNew ? 'No mistakes yet' : 'No mistakes';
   return (
     <Stack>
@@ -126,7 +127,7 @@ export function HomeScreen() {
   }
   return (
     <Screen
-      header={<HomeHeader title={isFirstDay(overview) ? 'Welcome' : getGreeting(hour)} />}
+      header={<HomeHeader title={hasNoAttempts(overview) ? 'Welcome' : getGreeting(hour)} />}
       footer={<ActionBar overview={overview} />}
     >
       <Content gap="md">
@@ -138,6 +139,7 @@ export function HomeScreen() {
           <Destinations overview={overview} />
         </Stack>
       </Content>
+      <BadgeSheet closeLabel="Continue" />
     </Screen>
   );
 }

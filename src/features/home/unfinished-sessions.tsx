@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
+import { useSessionTitle } from '../../common/section-label';
 import { useSessionLauncher } from '../../common/use-session-launcher';
 import type { UnfinishedSession } from '../../db/sessions';
-import { isTestMode, MODE_TITLES } from '../../domain/session-modes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { isTestMode } from '../../domain/session-modes';
+import { useAppDispatch } from '../../store/hooks';
 import { discardSession, resumeSession } from '../../store/session-thunks';
 import { BottomSheet } from '../../ui/bottom-sheet';
 import { IconButton, LinkButton } from '../../ui/button';
@@ -19,11 +20,9 @@ export function describeProgress({ answeredCount, questionCount }: UnfinishedSes
 
 function SessionRow({ session, onResume }: { session: UnfinishedSession; onResume: () => void }) {
   const dispatch = useAppDispatch();
-  const section = useAppSelector(({ sections }) =>
-    sections.find(({ id }) => id === session.sectionId),
-  );
+
   const { isLargeText } = useTheme();
-  const title = [MODE_TITLES[session.mode], section?.title].filter(Boolean).join(' · ');
+  const { title } = useSessionTitle(session);
   return (
     <Row wrap gap="sm">
       <Stack accessible style={{ flexGrow: 1, flexBasis: isLargeText ? '100%' : 0 }}>

@@ -1,8 +1,8 @@
+import { useSessionTitle } from '../../common/section-label';
 import { useSessionLauncher } from '../../common/use-session-launcher';
 import type { PastSession } from '../../db/sessions';
 import { getPercentage } from '../../domain/accuracy';
-import { isTimedMode, MODE_TITLES } from '../../domain/session-modes';
-import { useAppSelector } from '../../store/hooks';
+import { isTimedMode } from '../../domain/session-modes';
 import { resumeSession } from '../../store/session-thunks';
 import { Artwork, Tile } from '../../ui/artwork';
 import { formatDate, formatDuration } from '../../ui/format';
@@ -16,11 +16,8 @@ import { Touchable } from '../../ui/touchable';
 export function PastSessionRow({ session }: { session: PastSession }) {
   const { isLargeText } = useTheme();
   const { openSession } = useSessionLauncher();
-  const { id, mode, sectionId, startedDate, score, questionCount, timeUsedMs } = session;
-  const section = useAppSelector(({ sections }) =>
-    sections.find((candidate) => candidate.id === sectionId),
-  );
-  const title = [MODE_TITLES[mode], section?.title].filter(Boolean).join(' · ');
+  const { id, mode, startedDate, score, questionCount, timeUsedMs } = session;
+  const { title, section } = useSessionTitle(session);
   const detail = `${formatDate(startedDate)} · ${formatDuration(timeUsedMs)}`;
   const percentage = `${getPercentage(score, questionCount)}%`;
   const icon = isTimedMode(mode) ? (

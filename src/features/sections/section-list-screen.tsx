@@ -21,7 +21,7 @@ import { Touchable } from '../../ui/touchable';
 function SectionRow({ section, isWeakest }: { section: SectionProgress; isWeakest: boolean }) {
   const navigation = useAppNavigation();
   const { id, title, group, attemptedCount, questionCount } = section;
-  const { isCramped } = useTheme();
+  const { usesStackedLayout } = useTheme();
   const accuracy = getAccuracy(section);
   const attempted = `${attemptedCount} of ${questionCount} attempted`;
   return (
@@ -36,9 +36,9 @@ function SectionRow({ section, isWeakest }: { section: SectionProgress; isWeakes
             <Text variant="labelLarge">{title}</Text>
             {isWeakest && <Tag variant="highlight" label="Weakest" />}
           </Row>
-          <Caption>{isCramped ? `${accuracy}% correct · ${attempted}` : attempted}</Caption>
+          <Caption>{usesStackedLayout ? `${accuracy}% correct · ${attempted}` : attempted}</Caption>
         </Stack>
-        <Stack gap="xs" style={{ minWidth: 56, display: isCramped ? 'none' : 'flex' }}>
+        <Stack gap="xs" style={{ minWidth: 56, display: usesStackedLayout ? 'none' : 'flex' }}>
           <Text
             variant="labelMedium"
             align="right"

@@ -30,6 +30,7 @@ export function ChallengeHeader({ player: { session, question, item } }: { playe
       actions={
         <QuestionActions
           question={question}
+          draft={item.draft}
           isRevealed={item.attempt !== null}
           color="onEmphasis"
         />

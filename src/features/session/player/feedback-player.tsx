@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../../common/routes';
 import { EMPHASIS_TOP, Screen } from '../../../common/screen';
 import { SectionLabel } from '../../../common/section-label';
 import { useServices } from '../../../common/services-context';
+import { DAILY_TITLES } from '../../../domain/daily';
 import type { SessionItem } from '../../../domain/session';
 import { isOneQuestionMode, MODE_TITLES } from '../../../domain/session-modes';
 import { DIFFICULTY_TITLES } from '../../../ui/format';
@@ -23,8 +24,8 @@ import { useClozeWords } from '../question/use-cloze-words';
 import { usePassageToggle } from '../question/use-passage-toggle';
 
 const DAILY_STYLES = {
-  am: { title: 'Question of the Day', background: 'accent', text: 'onAccent' },
-  pm: { title: 'Evening question', background: 'accentEvening', text: 'onEmphasis' },
+  am: { title: DAILY_TITLES.am, background: 'accent', text: 'onAccent' },
+  pm: { title: DAILY_TITLES.pm, background: 'accentEvening', text: 'onEmphasis' },
 } as const;
 
 /** Plays a haptic when an item is graded, but not for one that was graded before it was opened. */
@@ -46,11 +47,18 @@ function PlayerHeader({ player }: { player: Player }) {
   const bar = {
     onExit: () => navigation.goBack(),
     actions: (
-      <QuestionActions question={question} isRevealed={item.attempt !== null} color={daily?.text} />
+      <QuestionActions
+        question={question}
+        draft={item.draft}
+        isRevealed={item.attempt !== null}
+        color={daily?.text}
+      />
     ),
   };
   if (isOneQuestionMode(session.mode)) {
-    return <TopBar {...bar} exit="back" title={daily?.title ?? 'Question'} color={daily?.text} />;
+    return (
+      <TopBar {...bar} exit="back" title={daily?.title ?? MODE_TITLES.single} color={daily?.text} />
+    );
   }
   return (
     <TopBar {...bar} exit="close">

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 
 import type { Player } from './use-player';
 import { useAppNavigation } from '../../../common/routes';
-import { countAnswered } from '../../../domain/session';
 import { isTimedMode, type TimedMode } from '../../../domain/session-modes';
 import { BottomSheet, SheetPrompt } from '../../../ui/bottom-sheet';
 import { Button } from '../../../ui/button';
@@ -62,7 +61,10 @@ export function LeaveGuard({ player }: { player: Player }) {
   const navigation = useAppNavigation();
   const { session, sendEvent } = player;
   const { mode } = session;
-  const isDisposable = !isTimedMode(mode) && mode !== 'daily' && countAnswered(session) === 0;
+  const isUntouched = session.items.every(
+    ({ draft, struckOptions, attempt }) => draft === null && struckOptions.length === 0 && !attempt,
+  );
+  const isDisposable = mode === 'single' || (isUntouched && !isTimedMode(mode) && mode !== 'daily');
 
   useEffect(() => {
     if (!isDisposable) return;

@@ -37,14 +37,14 @@ function TimeWarning({ sessionId }: { sessionId: string }) {
   return null;
 }
 
-function TestHeader({ player: { session, question } }: { player: Player }) {
+function TestHeader({ player: { session, question, item } }: { player: Player }) {
   const navigation = useAppNavigation();
   return (
     <>
       <TopBar
         exit="close"
         onExit={() => navigation.goBack()}
-        actions={<QuestionActions question={question} isRevealed={false} />}
+        actions={<QuestionActions question={question} draft={item.draft} isRevealed={false} />}
       >
         <TestTimer sessionId={session.id} />
       </TopBar>

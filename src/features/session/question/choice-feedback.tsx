@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { FailureReason, FeedbackCard, Reason } from './feedback-card';
-import { spellOut } from './question-speech';
+import { separateLetters } from './question-speech';
 import type { Answer } from '../../../domain/answer';
 import { getItemAt } from '../../../domain/collections';
 import {
@@ -33,7 +33,7 @@ function judgeOptions(question: SingleQuestion | TwoBlankQuestion, answer: Answe
   return optionGroups.map((options, groupIndex) =>
     options.map((text, optionIndex): JudgedOption => ({
       label: question.type === 'single' ? getOptionLetter(optionIndex) : `Blank ${groupIndex + 1}`,
-      text: spellOut(text),
+      text: separateLetters(text),
       note: getItemAt(noteGroups, groupIndex)[optionIndex] ?? null,
       isChosen: chosenOptions[groupIndex] === optionIndex,
     })),

@@ -43,7 +43,7 @@ interface FeedbackCardProps {
 }
 
 export function FeedbackCard({ outcome, label, optionText, children }: FeedbackCardProps) {
-  const { colors, isCramped } = useTheme();
+  const { colors, usesStackedLayout } = useTheme();
   const color = outcome === 'correct' ? 'success' : 'error';
   return (
     <Stack
@@ -56,10 +56,10 @@ export function FeedbackCard({ outcome, label, optionText, children }: FeedbackC
         gap="md"
         padding="md"
         background={`${color}Container`}
-        style={!isCramped && { flexDirection: 'row', alignItems: 'center' }}
+        style={!usesStackedLayout && { flexDirection: 'row', alignItems: 'center' }}
       >
         <OutcomeMarker outcome={outcome} />
-        <Stack fill={!isCramped} gap="xs">
+        <Stack fill={!usesStackedLayout} gap="xs">
           <Text variant="labelSmall" color={color}>
             {label}
           </Text>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { OrderItem } from './order-item';
@@ -10,6 +10,9 @@ import { announceMessage } from '../../../ui/announce';
 import { Content, Stack } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
 import { BORDER_WIDTH, SPACING } from '../../../ui/tokens';
+
+/** At rest the list's pan gesture must start later than native scrolling, which it would block. */
+const ACTIVATION_DISTANCES = { resting: 20, dragging: 5 };
 
 export function getShownOrder(question: OrderQuestion, draft: Draft | null): number[] {
   return isCompleteAnswer(draft) && Array.isArray(draft)
@@ -47,6 +50,7 @@ interface OrderInputProps {
 /** The only user of react-native-draggable-flatlist. It scrolls, with `header` and `footer`. */
 export function OrderInput({ question, draft, onChange, header, footer }: OrderInputProps) {
   const { device } = useServices();
+  const [isDragging, setIsDragging] = useState(false);
   const order = getShownOrder(question, draft);
 
   const moveSentence = (sentenceIndex: number, targetPosition: number) => {
@@ -65,12 +69,16 @@ export function OrderInput({ question, draft, onChange, header, footer }: OrderI
       data={order.map((sentenceIndex) => ({ sentenceIndex }))}
       extraData={order}
       keyExtractor={({ sentenceIndex }) => getOptionLetter(sentenceIndex)}
-      activationDistance={5}
+      activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'resting']}
       containerStyle={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: SPACING.lg }}
       ListHeaderComponent={<>{header}</>}
       ListFooterComponent={<>{footer}</>}
-      onDragBegin={() => device.playHaptic('light')}
+      onDragBegin={() => {
+        setIsDragging(true);
+        device.playHaptic('light');
+      }}
+      onRelease={() => setIsDragging(false)}
       onDragEnd={({ from, to }) => {
         device.playHaptic('light');
         if (from !== to) moveSentence(getItemAt(order, from), to);

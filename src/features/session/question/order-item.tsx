@@ -25,13 +25,13 @@ interface OrderItemProps {
 
 export function OrderItem(props: OrderItemProps) {
   const { sentenceIndex, text, position, sentenceCount, isDragging, onDragStart, onMove } = props;
-  const { colors, isCramped } = useTheme();
+  const { colors, usesStackedLayout } = useTheme();
   const isReduced = useReducedMotion();
   const letter = getOptionLetter(sentenceIndex);
   const sentence = stripMarkup(text);
   const handleColor = isDragging ? 'selected' : 'textSecondary';
-  const direction = isCramped ? 'column' : 'row';
-  const crossDirection = isCramped ? 'row' : 'column';
+  const direction = usesStackedLayout ? 'column' : 'row';
+  const crossDirection = usesStackedLayout ? 'row' : 'column';
   const liftedStyle = {
     boxShadow: '0 8px 16px #0D142440',
     transform: [{ rotate: isReduced ? '0deg' : '-1.5deg' }],
@@ -51,11 +51,11 @@ export function OrderItem(props: OrderItemProps) {
         delayLongPress={DRAG_DELAY_MS}
         onLongPress={onDragStart}
         pressedOpacity={isDragging ? 1 : 0.8}
-        style={{ flex: isCramped ? undefined : 1, padding: SPACING.md, paddingLeft: 10 }}
+        style={{ flex: usesStackedLayout ? undefined : 1, padding: SPACING.md, paddingLeft: 10 }}
       >
         <Stack
           gap="md"
-          align={isCramped ? undefined : 'center'}
+          align={usesStackedLayout ? undefined : 'center'}
           style={{ flexDirection: direction }}
         >
           <Stack align="center" gap="xs" style={{ flexDirection: crossDirection }}>
@@ -64,7 +64,7 @@ export function OrderItem(props: OrderItemProps) {
             </Text>
             <Icon name="grip-vertical" color={handleColor} size={18} />
           </Stack>
-          <Text fill={!isCramped} variant="readingMedium">
+          <Text fill={!usesStackedLayout} variant="readingMedium">
             {sentence}
           </Text>
         </Stack>
@@ -73,7 +73,7 @@ export function OrderItem(props: OrderItemProps) {
         justify="center"
         style={{
           flexDirection: crossDirection,
-          [isCramped ? 'borderTopWidth' : 'borderLeftWidth']: BORDER_WIDTH.default,
+          [usesStackedLayout ? 'borderTopWidth' : 'borderLeftWidth']: BORDER_WIDTH.default,
           borderColor: colors.border,
         }}
       >

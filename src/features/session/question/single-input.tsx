@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 
 import { LetterMarker } from './letter-marker';
-import { spellOut } from './question-speech';
+import { separateLetters } from './question-speech';
 import { getOptionLetter, type SingleQuestion } from '../../../domain/content';
 import { stripMarkup } from '../../../domain/markup';
 import type { SessionItem } from '../../../domain/session';
@@ -31,7 +31,7 @@ interface OptionButtonProps {
 
 function OptionButton(props: OptionButtonProps) {
   const { optionIndex, text, isSelected, isStruck, onSelect, onToggleStrike } = props;
-  const { colors, isCramped } = useTheme();
+  const { colors, usesStackedLayout } = useTheme();
   const letter = getOptionLetter(optionIndex);
   const struckStyle = { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted };
   return (
@@ -50,10 +50,13 @@ function OptionButton(props: OptionButtonProps) {
         onPress={() => (isStruck ? onToggleStrike : onSelect)(optionIndex)}
         style={{ flex: 1, minHeight: 52, paddingLeft: 10, paddingVertical: SPACING.md }}
       >
-        <Stack gap={isCramped ? 'xs' : 'md'} style={!isCramped && styles.inlineOption}>
+        <Stack
+          gap={usesStackedLayout ? 'xs' : 'md'}
+          style={!usesStackedLayout && styles.inlineOption}
+        >
           <LetterMarker optionIndex={optionIndex} isSelected={isSelected} />
           <RichText
-            fill={!isCramped}
+            fill={!usesStackedLayout}
             variant="readingMedium"
             text={text}
             isStruck={isStruck}
@@ -61,7 +64,7 @@ function OptionButton(props: OptionButtonProps) {
           />
         </Stack>
       </Touchable>
-      <Stack style={isCramped && styles.cornerButton}>
+      <Stack style={usesStackedLayout && styles.cornerButton}>
         <IconButton
           icon={isStruck ? 'undo-2' : 'strikethrough'}
           label={`${isStruck ? 'Restore' : 'Strike out'} option ${letter}`}
@@ -86,7 +89,7 @@ export function SingleInput({ question, item, onSelect, onToggleStrike }: Single
         <OptionButton
           key={optionIndex}
           optionIndex={optionIndex}
-          text={spellOut(text)}
+          text={separateLetters(text)}
           isSelected={item.draft === optionIndex}
           isStruck={item.struckOptions.includes(optionIndex)}
           onSelect={onSelect}

@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { SessionItem } from '../../../domain/session';
 import { useAppSelector } from '../../../store/hooks';
+import { selectIsWithheld } from '../../../store/sessions-slice';
 
 /** Returns the word for each blank of a passage: the key once it is shown, otherwise the draft. */
 export function useClozeWords(
@@ -9,12 +10,15 @@ export function useClozeWords(
   items: SessionItem[],
   showsEveryKey = false,
 ): Record<number, string | undefined> {
-  return useAppSelector(({ sessions }) => {
+  return useAppSelector((state) => {
+    const { sessions } = state;
     const words: Record<number, string | undefined> = {};
     for (const { questionId, attempt, draft } of passageId ? items : []) {
       const question = sessions.questions[questionId];
       if (question?.type !== 'single' || question.passageId !== passageId) continue;
-      const optionIndex = attempt || showsEveryKey ? question.correct : draft;
+      const isGraded = attempt !== null || showsEveryKey;
+      if (isGraded && selectIsWithheld(state, questionId)) continue;
+      const optionIndex = isGraded ? question.correct : draft;
       if (question.blankIndex !== null && typeof optionIndex === 'number') {
         words[question.blankIndex] = question.options[optionIndex];
       }

@@ -6,7 +6,7 @@ import { gradeAnswer } from '../../../domain/answer';
 import type { Question } from '../../../domain/content';
 import { getOutcome, type SessionItem } from '../../../domain/session';
 import { useAppSelector } from '../../../store/hooks';
-import { selectRunningTest } from '../../../store/sessions-slice';
+import { selectIsWithheld } from '../../../store/sessions-slice';
 import { Button, ButtonPair } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Footer } from '../../../ui/footer';
@@ -68,9 +68,7 @@ export function ResultItemScreen({ navigation, route: { params } }: ScreenProps<
   const items = useAppSelector(({ sessions }) => sessions.byId[sessionId]?.items);
   const item = items?.[itemIndex];
   const question = useAppSelector(({ sessions }) => sessions.questions[item?.questionId ?? '']);
-  const isWithheld = useAppSelector((state) =>
-    selectRunningTest(state)?.items.some(({ questionId }) => questionId === question?.id),
-  );
+  const isWithheld = useAppSelector((state) => selectIsWithheld(state, item?.questionId ?? ''));
   if (!items || !item) return null;
 
   const isLast = itemIndex === items.length - 1;
@@ -82,7 +80,10 @@ export function ResultItemScreen({ navigation, route: { params } }: ScreenProps<
         <BackBar
           title={`Question ${itemIndex + 1} of ${items.length}`}
           titleVariant="button"
-          actions={question && !isWithheld && <QuestionActions question={question} isRevealed />}
+          actions={
+            question &&
+            !isWithheld && <QuestionActions question={question} draft={null} isRevealed />
+          }
         />
       }
       footer={

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { AnswerRow } from './answer-row';
-import { BadgeSheet } from './badge-sheet';
 import { ScoreHeader } from './score-header';
 import { SectionBreakdown } from './section-breakdown';
 import { ShareCapture } from './share-capture';
+import { BadgeSheet } from '../../../common/badge-sheet';
 import { useAppNavigation, type ScreenProps } from '../../../common/routes';
 import { BackBar, EMPHASIS_TOP, Screen } from '../../../common/screen';
 import { useSessionLauncher } from '../../../common/use-session-launcher';
@@ -144,7 +144,7 @@ function Results({ session }: { session: Session }) {
             />
           )}
         />
-        <BadgeSheet />
+        <BadgeSheet closeLabel="See my results" />
       </Screen>
     </Stack>
   );

@@ -1,19 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../../common/services-context';
-import { BADGE_RULES, type BadgeId } from '../../../domain/badges';
-import { useListEarnedBadgesQuery } from '../../../store/api';
-import { useAppDispatch } from '../../../store/hooks';
-import { dismissBadge } from '../../../store/study-thunks';
-import { Appear } from '../../../ui/appear';
-import { Artwork } from '../../../ui/artwork';
-import { BottomSheet } from '../../../ui/bottom-sheet';
-import { Button } from '../../../ui/button';
-import { Stack } from '../../../ui/layout';
-import { Heading, Text } from '../../../ui/text';
+import { useServices } from './services-context';
+import { BADGE_RULES, type BadgeId } from '../domain/badges';
+import { useListEarnedBadgesQuery } from '../store/api';
+import { useAppDispatch } from '../store/hooks';
+import { dismissBadge } from '../store/study-thunks';
+import { Appear } from '../ui/appear';
+import { Artwork } from '../ui/artwork';
+import { BottomSheet } from '../ui/bottom-sheet';
+import { Button } from '../ui/button';
+import { Stack } from '../ui/layout';
+import { Heading, Text } from '../ui/text';
 
 /** Presents each newly earned badge once. */
-export function BadgeSheet() {
+export function BadgeSheet({ closeLabel }: { closeLabel: string }) {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const { data: badges = [] } = useListEarnedBadgesQuery();
@@ -21,7 +22,7 @@ export function BadgeSheet() {
   const [badge, nextBadge] = badges.filter(
     ({ id, isSeen }) => !isSeen && !dismissedIds.includes(id),
   );
-  const badgeId = badge?.id;
+  const badgeId = useIsFocused() ? badge?.id : undefined;
 
   useEffect(() => {
     if (badgeId) device.playHaptic('success');
@@ -35,7 +36,7 @@ export function BadgeSheet() {
   return (
     <BottomSheet
       onClose={dismiss}
-      actions={<Button label={nextBadge ? 'Next badge' : 'See my results'} onPress={dismiss} />}
+      actions={<Button label={nextBadge ? 'Next badge' : closeLabel} onPress={dismiss} />}
     >
       <Stack align="center" gap="lg" paddingVertical="md">
         <Appear key={badgeId} motion="reward">
