@@ -12,7 +12,7 @@ strategyNote: |-
   The main conclusion is ==the claim that the rest of the passage is there to support==. It can come first, last or in the middle, and it can be advice, a forecast, an explanation or a plain statement of fact.
   1. Sort out the voices. Set aside views that the author only reports, and points granted with “admittedly” or “true”.
   2. Mark every claim for which a reason is given. There are often two.
-  3. Apply the therefore test. Read “X, therefore Y” and then “Y, therefore X”. The order that matches the passage ==ends in the main conclusion==.
+  3. Apply the therefore test. Read “X, therefore Y” and then “Y, therefore X”. The version that matches the author’s reasoning ==ends in the main conclusion==.
   4. Spell out short verdicts. If the author says “I doubt it” or “That is a mistake”, work out exactly what is being doubted or rejected.
   5. Choose the option that matches this claim in subject and strength.
   Judge an option by its role, not by its truth. The author may firmly believe three of the four options. If the stem says that the conclusion is unstated, choose the claim that draws all the premises together.
@@ -62,7 +62,7 @@ workedExamples:
     prompt: Which option most accurately expresses the main conclusion?
     steps:
       - heading: Find what is disputed
-        text: The author accepts that the wood is Alpine and allows that the violin may be Italian. That removes C and A.
+        text: The author never disputes that the wood is Alpine, which removes C. Nor does the author say where the violin was probably made, only that it may be Italian, which removes A.
       - heading: Compare the two survivors
         text: B restates the last sentence, and D restates “he is not entitled to his certainty”. The author believes both.
       - heading: Apply the therefore test
