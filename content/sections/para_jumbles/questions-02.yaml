@@ -393,7 +393,7 @@
     - >-
       To call it ==a poor set of instructions== is to mistake its purpose.
     - >-
-      The singers ==already knew every melody==, and needed no more than a nudge.
+      ==The real aim== was merely to nudge singers who already knew every melody.
     - >-
       Only when the marks were ==pinned to ruled lines== could someone perform a piece that he had
       never heard.
@@ -405,17 +405,17 @@
       The notation might be called a poor set of instructions because it did not show how far a tune
       moved.
     - >-
-      The singers’ need for a mere nudge reveals the purpose that critics mistake.
+      “The real aim” corrects the mistake about the notation’s purpose.
     - >-
       Performing an unheard piece is the new ability, contrasted with singers who already knew every
       melody.
     - >-
       The change from remembering music to distributing it sums up what the ruled lines achieved.
   explanation: >-
-    The writer describes the old notation, rejects a criticism and gives the reason for rejecting
-    it. Only then does the story move forward. Notice the contrast between ==knowing every melody
-    and never having heard the piece==. The sentence with “had turned into” looks back over both
-    stages, so it closes.
+    The writer describes the old notation, says that its purpose is easily mistaken, and then gives
+    “the real aim”. Only then does the story move forward. Notice the contrast between ==knowing
+    every melody and never having heard the piece==. The sentence with “had turned into” looks back
+    over both stages, so it closes.
 
 - id: q_para_jumbles_0035
   difficulty: medium
@@ -688,33 +688,32 @@
   skill: argument_structure
   sentences:
     - >-
-      On a typewriter, changing one’s mind about a sentence could mean retyping the entire page.
+      Writers of the typewriter age were proud of being able to finish a sentence in their heads
+      before touching a key.
     - >-
-      Writers ==protected themselves== by working the thing out in their heads before touching a
-      key.
+      It passed for ==a mark of character==, though with every second thought costing a freshly
+      typed page, mere laziness would have advised the same.
     - >-
-      The word processor ==abolished the penalty==, and with it the reason for that discipline.
+      There was no telling ==the two motives== apart as long as corrections remained expensive.
     - >-
-      We now ==begin without knowing where we are going==, trusting that whatever comes out can be
-      repaired.
+      The word processor ==ran the experiment==, and even the sternest were soon setting down any
+      old words and repairing them later.
     - >-
-      Whether prose has suffered is hard to say, but ==thinking that once preceded writing== is now
-      largely done by means of it.
+      Anything that deserved to be called ==a virtue== would presumably have put up more of a fight.
   links:
     - >-
-      Writers planned in their heads to protect themselves from having to retype a page.
+      What passed for a mark of character is the habit of finishing a sentence before typing it.
     - >-
-      “That discipline” is the habit of working a sentence out before typing it.
+      The two motives are character and laziness, which both recommend planning ahead.
     - >-
-      Beginning without a plan is what happens once the reason for the discipline has gone.
+      Making corrections free is the experiment that can tell the two motives apart.
     - >-
-      The verdict that thinking is now done through writing sums up our habit of starting first and
-      repairing later.
+      The habit put up no fight, since even the sternest soon dropped it, so it was no virtue.
   explanation: >-
-    The paragraph pairs each machine with the habit that it produces. “The penalty” points to
-    retyping, but the same sentence says “that discipline”, so ==both the cost and the habit must
-    come before the word processor==. Our present habit follows, and the closing sentence compares
-    the two.
+    The paragraph runs like a scientific test: a habit, two rival explanations, the obstacle to
+    choosing between them, an experiment and a verdict. ==Character and laziness are “the two
+    motives”==, and the word processor separates them by making corrections free. “More of a fight”
+    makes sense only after the writers have given in.
 
 - id: q_para_jumbles_0045
   difficulty: easy

@@ -209,8 +209,8 @@
     - >-
       ==So they do==, and they regard it as the whole point of belonging to a family.
     - >-
-      To ==acknowledge a favour== is to imply that it might have been withheld, which is how one
-      thinks about strangers.
+      ==What makes such presumption precious== is that the alternative implies that help might have
+      been withheld, which is how one thinks about strangers.
     - >-
       The visitor’s own ==stream of courtesies== is meanwhile leaving his hosts to wonder why he
       insists on keeping them at that distance.
@@ -220,15 +220,15 @@
     - >-
       “So they do” agrees that the family members take one another for granted.
     - >-
-      The implication of acknowledging a favour explains why taking each other for granted is
-      valued.
+      “Such presumption” is taking one another for granted, and it has just been called the whole
+      point of a family.
     - >-
       “That distance” is the distance of strangers, which the visitor’s thanks imply.
   explanation: >-
-    The sentence on acknowledging a favour could explain the opener directly, but “hearing nothing
-    said” needs the silence just before it, and ==“that distance” needs the strangers== just before
-    it. So the guest’s judgement and the writer’s “So they do” come first, then the explanation,
-    then the hosts’ view.
+    The guest hears no thanks and decides that the family take one another for granted. “So they do”
+    agrees, and adds that they value it. Only then can the writer say why ==“such presumption” is
+    precious==. The answer brings in strangers, whose remoteness is “that distance” in the closing
+    view of the hosts.
 
 - id: q_para_jumbles_0164
   difficulty: medium
