@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
 import { ChallengeHeader, ChallengeScoreboard } from './challenge-header';
 import { CheckFooter } from './check-footer';
@@ -112,7 +112,10 @@ export function FeedbackPlayer({ session }: { session: PlayedSession }) {
   const { question, item, inputHandlers } = player;
   const isRevealed = item.attempt !== null;
   const isChallenge = session.mode === 'challenge';
-  const passageToggle = usePassageToggle(question, isRevealed);
+  // The verdict is painted first, and the longer feedback follows in the next render.
+  const deferredAttempt = useDeferredValue(item.attempt);
+  const showsFeedback = isRevealed && deferredAttempt === item.attempt;
+  const passageToggle = usePassageToggle(question, showsFeedback);
   const clozeWords = useClozeWords(question.passageId, session.items);
   const hint = question.type === 'single' && !isChallenge && <StrikeHint />;
   const dailyTop = session.dailySlot ? DAILY_STYLES[session.dailySlot] : undefined;
@@ -140,7 +143,7 @@ export function FeedbackPlayer({ session }: { session: PlayedSession }) {
         question={question}
         item={item}
         label={<QuestionLabel player={player} />}
-        input={isRevealed ? null : { ...inputHandlers, footer: hint }}
+        input={showsFeedback ? null : { ...inputHandlers, footer: hint }}
         scrollsToFeedback
         passageToggle={passageToggle}
         clozeWords={clozeWords}
