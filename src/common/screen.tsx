@@ -19,6 +19,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False if the children scroll by themselves. */
   scrolls?: boolean;
+  /** Draws the line below the header, which a screen that scrolls draws when it has scrolled. */
+  hasHeaderDivider?: boolean;
   scrollRef?: Ref<ScrollView>;
   onScrollOffset?: (offset: number) => void;
   children: ReactNode;
@@ -48,7 +50,11 @@ export function Screen(props: ScreenProps) {
     >
       <Stack background={top?.background} style={{ paddingTop: insets.top }}>
         <LimitedFontScale>{header}</LimitedFontScale>
-        {!top && <Divider color={isScrolled && header ? 'border' : 'transparent'} />}
+        {!top && (
+          <Divider
+            color={props.hasHeaderDivider || (isScrolled && header) ? 'border' : 'transparent'}
+          />
+        )}
       </Stack>
       {scrolls ? (
         <ScrollView

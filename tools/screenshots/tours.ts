@@ -57,6 +57,29 @@ async function tourFreshInstall({ preview, capture }: TourContext) {
   await preview.tap('Done');
   await preview.pickBackup('{}');
   await capture('restore-refused');
+  await preview.tap('OK');
+  await preview.tap('Back');
+  await preview.page.evaluate('preview.faults.failingReadCount = 1');
+  await preview.tap(/^Mock Test/);
+  await preview.tap('Start test');
+  await capture('start-failed');
+  await preview.tap('Back');
+  await preview.page.evaluate('preview.faults.failingReadCount = 1');
+  await preview.tap('Search');
+  await preview.find('searchbox', /Search/).fill('river');
+  await capture('load-failed');
+  await preview.tap('Back');
+  const errorCount = preview.errors.length;
+  await preview.page.evaluate('void (preview.device.appVersion = Symbol())');
+  await preview.tap('Settings');
+  await preview.find('button', 'Restart').waitFor();
+  await capture('error-boundary');
+  // The injected render error is logged, and is not a failure of the tour.
+  preview.errors.splice(errorCount);
+  await preview.page.evaluate('preview.faults.failingReadCount = 1');
+  await preview.tap('Restart');
+  await preview.find('button', 'Carry on separately').waitFor();
+  await capture('database-unreadable');
 }
 
 async function tourLearning({ preview, capture }: TourContext) {

@@ -10,7 +10,7 @@ import { Heading, Text } from '../../ui/text';
 const TOPICS = [
   {
     title: 'How the questions were made',
-    text: 'Every question was written for this app by an AI model. A second model then solved it without seeing the answer, and checked the explanation. Any question that it disputed was rewritten and checked again. Difficulty is labelled by a model too, so treat it as a guide. The studies and organisations in the questions are invented.',
+    text: 'Every question was written for this app by an AI model. A separate run of the model then solved it without seeing the answer, and checked the explanation. No person has edited the questions. Any question that was disputed was rewritten and checked again. Difficulty is labelled by a model too, so treat it as a guide. Most studies and organisations in the questions are invented.',
   },
   {
     title: 'Your privacy',

@@ -124,6 +124,7 @@ export function FeedbackPlayer({ session }: { session: PlayedSession }) {
   return (
     <Screen
       scrolls={false}
+      hasHeaderDivider={showsFeedback}
       top={isChallenge ? EMPHASIS_TOP : dailyTop}
       header={<PlayerHeader player={player} />}
       footer={

@@ -92,8 +92,8 @@ export function QuestionView(props: QuestionViewProps) {
   const scrollToFeedback = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (!scrollsToFeedback || scrolledQuestionId.current === question.id) return;
     scrolledQuestionId.current = question.id;
-    // A reading question starts from its evidence, and a jumble from its first sentence.
-    const y = evidence || question.type === 'order' ? 0 : layout.y - FEEDBACK_SCROLL_MARGIN;
+    // The feedback of a passage question or a jumble starts with the text at the top.
+    const y = passage || question.type === 'order' ? 0 : layout.y - FEEDBACK_SCROLL_MARGIN;
     scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: !isReduced });
   };
 
