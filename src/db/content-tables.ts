@@ -1,26 +1,18 @@
-import type { DeckId, Difficulty, Question, SectionGroup } from '../domain/content';
+import type {
+  DeckId,
+  Difficulty,
+  Passage,
+  Question,
+  Section,
+  WorkedExample,
+} from '../domain/content';
 import type { SearchKind } from '../domain/search';
 
 /** The tables of the read-only content file. Names are snake_case in SQLite. */
 export interface ContentTables {
-  section: {
-    id: string;
-    group: SectionGroup;
-    title: string;
-    strategyNote: string;
-    directions: string | null;
-    order: number;
-    questionCount: number;
-  };
-  workedExample: {
-    id: string;
-    sectionId: string;
-    level: Difficulty;
-    problem: string;
-    prompt: string;
-    steps: string;
-  };
-  passage: { id: string; sectionId: string; title: string; body: string };
+  section: Section & { questionCount: number };
+  workedExample: Omit<WorkedExample, 'steps'> & { steps: string };
+  passage: Passage;
   question: QuestionRow;
   flashcard: { id: string; deck: DeckId; front: string; back: string; example: string };
   /** The normalised text, in a table of its own so that a search scans nothing else. */
