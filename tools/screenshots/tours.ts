@@ -10,12 +10,20 @@ import {
 } from '../preview/learner-actions';
 import type { PreviewPage } from '../preview/preview-page';
 
+/** Draws a first Challenge question that is short enough for the full-size countdown ring. */
+const SHORT_QUESTION_SEED = 'a';
+
 export interface TourContext {
   preview: PreviewPage;
   /** Captures the screen; with `pageCount`, also the screenfuls below it. */
   capture: (name: string, pageCount?: number) => Promise<void>;
   sampleBackup: string;
   longestQuestions: Question[];
+}
+
+async function finishCards(preview: PreviewPage) {
+  const label = /^(Know|Show meaning)$/;
+  while (await preview.find('button', label).isVisible()) await preview.tap(label);
 }
 
 async function tourFreshInstall({ preview, capture }: TourContext) {
@@ -161,8 +169,7 @@ async function tourHistory({ preview, capture, sampleBackup }: TourContext) {
   await capture('card-front');
   await preview.tap('Show meaning');
   await capture('card-back');
-  while (await preview.find('button', /^(Know|Show meaning)$/).isVisible())
-    await preview.tap(/^(Know|Show meaning)$/);
+  await finishCards(preview);
   await capture('deck-finished');
   await preview.page.clock.setSystemTime('2027-03-13T19:04:00+05:30');
   await preview.page.reload();
@@ -214,6 +221,28 @@ async function tourTimedModes({ preview, capture }: TourContext) {
   await capture('challenge-results');
 }
 
+async function tourCompletedDeck({ preview, capture }: TourContext) {
+  await preview.tap('Skip');
+  await preview.tap(/^Flashcards/);
+  await preview.tap(/^Qualifiers/);
+  while (!(await preview.findText('Nothing due today').isVisible())) {
+    await finishCards(preview);
+    await preview.tap('Back to decks');
+    await preview.tap(/^Qualifiers/);
+  }
+  await capture('nothing-due');
+}
+
+async function tourShortChallengeQuestion({ preview, capture }: TourContext) {
+  const url = new URL(preview.page.url());
+  url.searchParams.set('seed', SHORT_QUESTION_SEED);
+  await preview.tap('Skip');
+  await preview.page.goto(url.href);
+  await preview.tap(/^Challenge/);
+  await preview.tap('Start challenge');
+  await capture('challenge-short-question');
+}
+
 async function tourLongestQuestions({ preview, capture, longestQuestions }: TourContext) {
   await preview.tap('Skip');
   await preview.tap('Search');
@@ -237,5 +266,7 @@ export const TOURS = {
   learning: tourLearning,
   history: tourHistory,
   timed: tourTimedModes,
+  deck: tourCompletedDeck,
+  challenge: tourShortChallengeQuestion,
   longest: tourLongestQuestions,
 };
