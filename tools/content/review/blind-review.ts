@@ -27,7 +27,7 @@ function formatEntry({ question }: QuestionEntry, format: typeof formatAnswerShe
 /** Exports the unreviewed questions, shuffled and without keys or labels. Returns their count. */
 export function exportBatch(contentDirectory: string, sectionId: string, batchDirectory: string) {
   const section = loadSection(contentDirectory, sectionId);
-  const entries = listEntries(section).filter((e) => !findCurrentVerdict(e, section.verdicts));
+  const entries = listEntries(section).filter((entry) => !findCurrentVerdict(entry, section.verdicts));
   if (entries.length === 0) throw new Error(`section "${sectionId}" has no unreviewed question`);
   const groups = shuffleItems(
     [...groupBy(entries, ({ passage, question }) => passage?.id ?? question.id).values()],
